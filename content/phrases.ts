@@ -1,0 +1,10 @@
+import phraseRows from './generated/phrases.json';
+
+export type PhraseId = keyof typeof phraseRows;
+
+export interface Phrase {
+  english: string;
+  thaana: string;
+}
+
+export const PHRASES: Readonly<Record<PhraseId, Phrase>> = phraseRows;

@@ -1,0 +1,21 @@
+import type {NativeStackScreenProps} from '@react-navigation/native-stack';
+import type {GameId} from '../domain/types';
+
+export type RouteParams = {
+  ChildPicker: undefined;
+  Home: undefined;
+  Game: {gameId: GameId; nextGameIds?: GameId[]};
+  StickerAlbum: undefined;
+  TimeUp: undefined;
+  Gate: {destination: 'ParentMenu' | 'AddTime'};
+  ParentMenu: undefined;
+  AddTime: undefined;
+  ChildEditor: {childId?: string};
+  ProgressReport: {childId: string};
+  VoiceRecorder: undefined;
+  Settings: undefined;
+  About: undefined;
+};
+
+export type ScreenProps<RouteName extends keyof RouteParams> =
+  NativeStackScreenProps<RouteParams, RouteName>;
