@@ -1,0 +1,41 @@
+import type {AnswerHistory} from './progress';
+import type {FirstAnswer} from './types';
+
+/** For each box, the number of rounds that pass before its items are due. */
+const BOX_INTERVALS = [0, 1, 4, 12, 36, 108];
+const LAST_BOX = BOX_INTERVALS.length - 1;
+const MASTERED_BOX = 3;
+
+export function isMastered(history: AnswerHistory | undefined): boolean {
+  return history !== undefined && history.box >= MASTERED_BOX;
+}
+
+export function isDue(history: AnswerHistory, roundCount: number): boolean {
+  return history.dueRoundCount <= roundCount;
+}
+
+/** roundCount excludes the round in which the answer was given. */
+export function applyAnswer(
+  previousHistory: AnswerHistory | undefined,
+  {contentId, isCorrect}: FirstAnswer,
+  roundCount: number,
+): AnswerHistory {
+  const history = previousHistory ?? {
+    contentId,
+    correctCount: 0,
+    wrongCount: 0,
+    box: 0,
+    dueRoundCount: 0,
+  };
+  const counts = {
+    correctCount: history.correctCount + (isCorrect ? 1 : 0),
+    wrongCount: history.wrongCount + (isCorrect ? 0 : 1),
+  };
+  // Small pools repeat items early; only spaced recall moves an item up.
+  if (isCorrect && !isDue(history, roundCount)) {
+    return {...history, ...counts};
+  }
+  const box = isCorrect ? Math.min(history.box + 1, LAST_BOX) : 0;
+  const dueRoundCount = roundCount + 1 + BOX_INTERVALS[box];
+  return {contentId, ...counts, box, dueRoundCount};
+}
