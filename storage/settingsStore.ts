@@ -12,7 +12,10 @@ const settingsSchema = object({
     .min(0)
     .lessThan(MAX_WRONG_ANSWERS)
     .default(0),
-  gateLockedUntil: string().datetime().nullable().default(null),
+  gateLockedUntil: string()
+    .nullable()
+    .default(null)
+    .test(value => value === null || !Number.isNaN(Date.parse(value))),
 }).json();
 
 export type Settings = InferType<typeof settingsSchema>;

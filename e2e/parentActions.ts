@@ -1,0 +1,38 @@
+import {expect} from '@playwright/test';
+import {
+  GATE_QUESTION_PATTERN,
+  solveGateQuestion,
+} from '../test/solveGateQuestion';
+
+function getButton(page, name) {
+  return page.getByRole('button', {name, exact: true});
+}
+
+/** Starts on the picker or Time to rest. */
+export async function openGate(page) {
+  await getButton(page, 'Grown-ups').first().click();
+}
+
+/** Opens the gate from the picker or Time to rest, and answers correctly. */
+export async function passGate(page) {
+  await openGate(page);
+  const question = page.getByText(GATE_QUESTION_PATTERN);
+  for (const digit of String(solveGateQuestion(await question.textContent()))) {
+    await getButton(page, digit).click();
+  }
+  await getButton(page, 'Enter').click();
+  await expect(question).toBeHidden();
+}
+
+/** Starts and ends on the picker. */
+export async function addChild(page, name, {dailyLimitMin = 0} = {}) {
+  await passGate(page);
+  await getButton(page, 'Add child').click();
+  await page.getByRole('textbox', {name: 'Name'}).fill(name);
+  for (let limitMin = 0; limitMin < dailyLimitMin; limitMin += 5) {
+    await getButton(page, '5 minutes more').click();
+  }
+  await getButton(page, 'Save').click();
+  await expect(getButton(page, 'Voice recordings')).toBeVisible();
+  await getButton(page, 'Back').click();
+}
