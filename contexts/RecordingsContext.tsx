@@ -1,0 +1,102 @@
+import {difference} from 'es-toolkit/array';
+import {noop} from 'es-toolkit/function';
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useMemo,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import type {Recording} from '../domain/types';
+import type {AudioService} from '../services/types';
+import {deleteRecording, saveRecording} from '../storage/recordingRepository';
+import {useServices} from './ServicesContext';
+import {useStorageWrite} from './useStorageWrite';
+
+interface RecordingsContextValue {
+  /** Keyed by contentId. */
+  recordings: ReadonlyMap<string, Recording>;
+  /** Replaces the recording of its contentId. Resolves with true when saved. */
+  keepRecording(recording: Recording): Promise<boolean>;
+  /** Reverts contentId to its bundled clip. Resolves with true when saved. */
+  removeRecording(contentId: string): Promise<boolean>;
+}
+
+interface RecordingsProviderProps {
+  initialRecordings: readonly Recording[];
+  children: ReactNode;
+}
+
+const RecordingsContext = createContext<RecordingsContextValue | null>(null);
+
+/** A file has no row when the app was killed before Keep, or a delete failed. */
+async function deleteOrphanedFiles(
+  audio: AudioService,
+  recordings: readonly Recording[],
+): Promise<void> {
+  const savedPaths = recordings.map(recording => recording.filePath);
+  const orphanedPaths = difference(await audio.listFiles(), savedPaths);
+  await Promise.all(orphanedPaths.map(filePath => audio.delete(filePath)));
+}
+
+export function RecordingsProvider({
+  initialRecordings,
+  children,
+}: RecordingsProviderProps): ReactElement {
+  const {audio, database} = useServices();
+  const writeStorage = useStorageWrite();
+  const [rows, setRows] = useState(initialRecordings);
+
+  useEffect(() => {
+    deleteOrphanedFiles(audio, initialRecordings).catch(noop);
+  }, [audio, initialRecordings]);
+
+  const value = useMemo((): RecordingsContextValue => {
+    const recordings = new Map(rows.map(row => [row.contentId, row]));
+
+    // The row changes first, so a failed write leaves the earlier file playable.
+    async function replaceRecording(
+      contentId: string,
+      replacement: Recording | null,
+    ): Promise<boolean> {
+      const isSaved = await writeStorage(() =>
+        replacement
+          ? saveRecording(database, replacement)
+          : deleteRecording(database, contentId),
+      );
+      if (!isSaved) {
+        return false;
+      }
+      setRows(currentRows => {
+        const otherRows = currentRows.filter(
+          row => row.contentId !== contentId,
+        );
+        return replacement ? [...otherRows, replacement] : otherRows;
+      });
+      const previousPath = recordings.get(contentId)?.filePath;
+      if (previousPath && previousPath !== replacement?.filePath) {
+        audio.delete(previousPath).catch(noop);
+      }
+      return true;
+    }
+
+    return {
+      recordings,
+      keepRecording: recording =>
+        replaceRecording(recording.contentId, recording),
+      removeRecording: contentId => replaceRecording(contentId, null),
+    };
+  }, [audio, database, rows, writeStorage]);
+
+  return <RecordingsContext value={value}>{children}</RecordingsContext>;
+}
+
+export function useRecordings(): RecordingsContextValue {
+  const value = useContext(RecordingsContext);
+  if (!value) {
+    throw new Error('useRecordings requires a RecordingsProvider ancestor');
+  }
+  return value;
+}
