@@ -39,3 +39,19 @@ export function centerRect(size: Size, bounds: Rect): Rect {
     height: size.height,
   };
 }
+
+/** Returns rect with inset removed from each of its four sides. */
+export function insetRect(rect: Rect, inset: number): Rect {
+  return centerRect(
+    {width: rect.width - 2 * inset, height: rect.height - 2 * inset},
+    rect,
+  );
+}
+
+/** Returns SVG path data for the polyline through points. */
+export function formatPathData(points: readonly Point[]): string {
+  'worklet';
+  return points
+    .map((point, index) => `${index === 0 ? 'M' : 'L'}${point.x} ${point.y}`)
+    .join('');
+}

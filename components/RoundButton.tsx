@@ -1,0 +1,32 @@
+import type {ReactElement} from 'react';
+import {COLORS, TONES, type Tone} from '../config/theme';
+import {CardButton} from './CardButton';
+import {Icon, type IconName} from './Icon';
+import type {ControlProps} from './TapTarget';
+
+interface RoundButtonProps extends ControlProps {
+  icon: IconName;
+  size: number;
+  tone?: Tone;
+  iconColor?: string;
+}
+
+export function RoundButton({
+  icon,
+  size,
+  tone = TONES.white,
+  iconColor = tone === TONES.white ? TONES.pink.text : COLORS.textOnTone,
+  style,
+  ...controlProps
+}: RoundButtonProps): ReactElement {
+  return (
+    <CardButton
+      {...controlProps}
+      tone={tone}
+      radius={size / 2}
+      edgeHeight={4}
+      style={[{width: size, height: size}, style]}>
+      <Icon name={icon} size={Math.round(size * 0.52)} color={iconColor} />
+    </CardButton>
+  );
+}

@@ -1,0 +1,73 @@
+import {createContext, use, type ReactElement, type ReactNode} from 'react';
+import {Pressable, type StyleProp, type ViewStyle} from 'react-native';
+import {Pressable as GesturePressable} from 'react-native-gesture-handler';
+import {useStableCallback} from './hooks/useStableCallback';
+
+/**
+ * True on game boards. Android sends every finger to the first finger's view,
+ * so a resting palm blocks React Native's Pressable but not gesture-handler's.
+ */
+export const MultiTouchContext = createContext(false);
+
+const ACTIVATE_ACTIONS = [{name: 'activate'}];
+
+export interface ControlProps {
+  /** Accessibility label. */
+  label: string;
+  onPress: () => void;
+  role?: 'button' | 'radio' | 'tab';
+  isSelected?: boolean;
+  isDisabled?: boolean;
+  style?: StyleProp<ViewStyle>;
+  testID?: string;
+}
+
+interface TapTargetProps extends ControlProps {
+  /** For moving targets, which can leave the finger before it lifts. */
+  activatesOnTouchDown?: boolean;
+  children: (isPressed: boolean) => ReactNode;
+}
+
+/** The touch and accessibility behaviour of every control, with no look. */
+export function TapTarget({
+  label,
+  onPress,
+  role = 'button',
+  isSelected,
+  isDisabled = false,
+  activatesOnTouchDown = false,
+  children,
+  ...viewProps
+}: TapTargetProps): ReactElement {
+  const isMultiTouch = use(MultiTouchContext);
+  const handlePress = useStableCallback(() => {
+    if (!isDisabled) {
+      onPress();
+    }
+  });
+  const selection =
+    role === 'radio' ? {checked: isSelected} : {selected: isSelected};
+  const pressableProps = {
+    ...viewProps,
+    accessibilityRole: role,
+    accessibilityLabel: label,
+    accessibilityState: {disabled: isDisabled, ...selection},
+    'aria-checked': selection.checked,
+    'aria-selected': selection.selected,
+    'aria-disabled': isDisabled,
+    disabled: isDisabled,
+    onPress: activatesOnTouchDown ? undefined : handlePress,
+    onPressIn: activatesOnTouchDown ? handlePress : undefined,
+    children: ({pressed}: {pressed: boolean}): ReactNode => children(pressed),
+  };
+
+  return isMultiTouch ? (
+    <GesturePressable
+      {...pressableProps}
+      accessibilityActions={ACTIVATE_ACTIONS}
+      onAccessibilityAction={handlePress}
+    />
+  ) : (
+    <Pressable {...pressableProps} />
+  );
+}

@@ -1,0 +1,12 @@
+import {use, type Context} from 'react';
+
+/** Reads a context whose value is null only outside its provider. */
+export function useRequiredContext<Value>(
+  context: Context<Value | null>,
+): Value {
+  const value = use(context);
+  if (value === null) {
+    throw new Error('context has no provider above this component');
+  }
+  return value;
+}
