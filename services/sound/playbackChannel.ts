@@ -26,14 +26,15 @@ export function createPlaybackChannel(
 ): PlaybackChannel {
   let playback: Promise<PlaybackResult> | null = null;
   let settlePlayback: ((result: PlaybackResult) => void) | null = null;
+  let latestStop = Promise.resolve();
 
   function play(source: AudioSource): Promise<PlaybackResult> {
     settlePlayback?.('interrupted');
     playback = new Promise(resolve => {
-      const timer = setTimeout(() => {
-        settle('ended');
-        stop();
-      }, PLAYBACK_TIMEOUT_MS[channel]);
+      const timer = setTimeout(
+        () => stopWithResult('ended'),
+        PLAYBACK_TIMEOUT_MS[channel],
+      );
 
       function settle(result: PlaybackResult): void {
         if (settlePlayback === settle) {
@@ -53,10 +54,17 @@ export function createPlaybackChannel(
     return playback;
   }
 
-  function stop(): Promise<void> {
-    settlePlayback?.('interrupted');
-    return audio.stopPlayback(channel).catch(noop);
+  function stopWithResult(result: PlaybackResult): Promise<void> {
+    if (settlePlayback) {
+      settlePlayback(result);
+      latestStop = audio.stopPlayback(channel).catch(noop);
+    }
+    return latestStop;
   }
 
-  return {play, stop, getPlayback: () => playback};
+  return {
+    play,
+    stop: () => stopWithResult('interrupted'),
+    getPlayback: () => playback,
+  };
 }

@@ -67,6 +67,8 @@ export function createSoundPlayer(
 
   return {
     async speak(clipIds, onClipStart) {
+      // Applies a deferred music release before the speech starts.
+      updateMusic();
       return canPlay() && speech.speak(clipIds, onClipStart);
     },
     async playFile(filePath) {

@@ -38,9 +38,10 @@ export function createSpeechPlayer(
   let latestSequenceId = 0;
   let sequence: Promise<boolean> | null = null;
 
-  function cancelSequence(): void {
+  function stop(): Promise<void> {
     latestSequenceId += 1;
     sequence = null;
+    return channel.stop();
   }
 
   async function reportIfMissing(
@@ -88,7 +89,7 @@ export function createSpeechPlayer(
 
   return {
     speak(clipIds, onClipStart) {
-      cancelSequence();
+      stop();
       const newSequence = playSequence(clipIds, onClipStart).finally(() => {
         if (sequence === newSequence) {
           sequence = null;
@@ -98,13 +99,10 @@ export function createSpeechPlayer(
       return newSequence;
     },
     playFile(filePath) {
-      cancelSequence();
+      stop();
       return channel.play({filePath});
     },
-    stop() {
-      cancelSequence();
-      return channel.stop();
-    },
+    stop,
     getSequence: () => sequence,
   };
 }
