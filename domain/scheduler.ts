@@ -1,8 +1,9 @@
 import {partition, shuffle, sortBy} from 'es-toolkit/array';
 import {clamp} from 'es-toolkit/math';
 import type {Letter} from '../content/letters';
-import type {Word} from '../content/words';
-import {applyAnswer, isDue} from './leitner';
+import {STARTER_WORDS} from '../content/starterWords';
+import {WORDS, type Word} from '../content/words';
+import {applyAnswer, isDue, isMastered, postponeReview} from './leitner';
 import {
   getGameProgress,
   getTotalRoundCount,
@@ -10,28 +11,76 @@ import {
 } from './progress';
 import type {CompletedRound, Difficulty, GameId} from './types';
 
+const NEW_ITEMS_PER_ROUND = 3;
+
+// A new item moves by up to this many positions in the teaching order. The
+// range grows so that play without counted answers also reaches later items.
+const INITIAL_JITTER = 6;
+const JITTER_PER_ROUND = 2;
+
 const NEUTRAL_STAR_COUNT = 2;
 const HARD_SKILL_LEVEL = 3;
 const MAX_SKILL_LEVEL = 5;
 
-/** Returns the whole pool, with the items to practise next at its start. */
+/** Within one pool, items of lower rank are introduced first. */
+function getTeachingRank(item: Letter | Word): number {
+  if ('glyph' in item) {
+    return item.index;
+  }
+  if (item.category !== 'object') {
+    return WORDS.indexOf(item);
+  }
+  const starterIndex = STARTER_WORDS.indexOf(item);
+  return starterIndex === -1
+    ? STARTER_WORDS.length + item.thaana.length
+    : starterIndex;
+}
+
+function orderNewItems<Item extends Letter | Word>(
+  items: readonly Item[],
+  roundCount: number,
+): Item[] {
+  const jitter = INITIAL_JITTER + JITTER_PER_ROUND * roundCount;
+  const entries = sortBy(items, [getTeachingRank]).map((item, index) => ({
+    item,
+    position: index + Math.random() * jitter,
+  }));
+  return sortBy(entries, ['position']).map(entry => entry.item);
+}
+
+/**
+ * Returns the whole pool in priority order: due items from the lowest box up,
+ * a few new items, items not yet due (mastered ones last), other new items.
+ */
 export function prioritizeCandidates<Item extends Letter | Word>(
   pool: readonly Item[],
   progress: ChildProgress,
 ): Item[] {
   const roundCount = getTotalRoundCount(progress);
-  const [dueItems, otherItems] = partition(shuffle(pool), item => {
+  const items = shuffle(pool);
+  const newItems = orderNewItems(
+    items.filter(item => !progress.answerHistories.has(item.contentId)),
+    roundCount,
+  );
+  const reviews = items.flatMap(item => {
     const history = progress.answerHistories.get(item.contentId);
-    return history !== undefined && isDue(history, roundCount);
+    return history ? [{item, history}] : [];
   });
-  const getBox = (item: Item): number =>
-    progress.answerHistories.get(item.contentId)?.box ?? 0;
+  const [dueReviews, earlyReviews] = partition(reviews, ({history}) =>
+    isDue(history, roundCount),
+  );
+  const dueItems = sortBy(dueReviews, [({history}) => history.box]).map(
+    review => review.item,
+  );
+  const earlyItems = sortBy(earlyReviews, [
+    ({history}) => isMastered(history),
+  ]).map(review => review.item);
+
   return [
-    ...sortBy(dueItems, [getBox]),
-    ...sortBy(otherItems, [
-      getBox,
-      item => ('index' in item ? item.index : item.syllables.length),
-    ]),
+    ...dueItems,
+    ...newItems.slice(0, NEW_ITEMS_PER_ROUND),
+    ...earlyItems,
+    ...newItems.slice(NEW_ITEMS_PER_ROUND),
   ];
 }
 
@@ -50,12 +99,12 @@ export function applyRound(
   const roundCount = getTotalRoundCount(progress);
   const answerHistories = new Map(progress.answerHistories);
   for (const answer of round.firstAnswers) {
+    const {contentId} = answer;
+    const history = answerHistories.get(contentId);
     if (!answer.isAssisted) {
-      const history = answerHistories.get(answer.contentId);
-      answerHistories.set(
-        answer.contentId,
-        applyAnswer(history, answer, roundCount),
-      );
+      answerHistories.set(contentId, applyAnswer(history, answer, roundCount));
+    } else if (history) {
+      answerHistories.set(contentId, postponeReview(history, roundCount));
     }
   }
 

@@ -1,0 +1,73 @@
+import {LETTERS, type Letter} from '../content/letters';
+import {getWordsInCategory, type Word} from '../content/words';
+import {prioritizeCandidates} from '../domain/scheduler';
+import type {GameId} from '../domain/types';
+import type {Database} from '../services/types';
+import {
+  saveLetterSeen,
+  saveLetterTraced,
+} from '../storage/letterProgressRepository';
+import {loadChildProgress} from '../storage/loadChildProgress';
+import {saveCompletedRound} from '../storage/saveCompletedRound';
+
+const ITEM_COUNT = 5;
+
+const POOLS: Partial<Record<GameId, readonly (Letter | Word)[]>> = {
+  'learn-letters': [],
+  'trace-letters': [],
+  'first-letter': LETTERS,
+  'letter-bubbles': LETTERS,
+  count: getWordsInCategory('number'),
+  colours: getWordsInCategory('colour'),
+  shapes: getWordsInCategory('shape'),
+};
+
+interface DemoRound {
+  childId: string;
+  gameId: GameId;
+  startedAt: string;
+  accuracy: number;
+}
+
+function listNextLetters(doneIndexes: ReadonlySet<number>): Letter[] {
+  return LETTERS.filter(letter => !doneIndexes.has(letter.index)).slice(
+    0,
+    ITEM_COUNT,
+  );
+}
+
+/** Saves a round of the scheduler's items, answered at the given accuracy. */
+export async function seedRound(
+  database: Database,
+  {childId, gameId, startedAt, accuracy}: DemoRound,
+): Promise<void> {
+  const progress = await loadChildProgress(database, childId);
+  if (gameId === 'learn-letters') {
+    for (const letter of listNextLetters(progress.seenLetterIndexes)) {
+      await saveLetterSeen(database, childId, letter.index);
+    }
+  }
+  if (gameId === 'trace-letters') {
+    for (const letter of listNextLetters(progress.tracedLetterIndexes)) {
+      await saveLetterTraced(database, childId, letter.index);
+    }
+  }
+
+  const pool = POOLS[gameId] ?? getWordsInCategory('object');
+  const firstAnswers = prioritizeCandidates(pool, progress)
+    .slice(0, ITEM_COUNT)
+    .map(({contentId}) => ({
+      contentId,
+      isCorrect: Math.random() < accuracy,
+      isAssisted: false,
+    }));
+  const wrong = firstAnswers.filter(answer => !answer.isCorrect).length;
+  await saveCompletedRound(database, childId, {
+    gameId,
+    startedAt,
+    correct: ITEM_COUNT,
+    wrong,
+    starsEarned: Math.max(1, 3 - Math.ceil(wrong / 2)),
+    firstAnswers,
+  });
+}
