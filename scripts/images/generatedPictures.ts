@@ -2,6 +2,7 @@ import {range} from 'es-toolkit';
 import {TONES} from '../../config/theme';
 import {COLOUR_VALUES} from '../../content/colours';
 import {SHAPE_PATHS} from '../../content/shapes';
+import {wrapInSvg} from './svg';
 
 /** Dot count of each row, from top to bottom, keyed by word id. */
 const DOT_ROWS: Readonly<Record<string, readonly number[]>> = {
@@ -19,10 +20,6 @@ const DOT_ROWS: Readonly<Record<string, readonly number[]>> = {
 
 const PAINT_BLOB_PATH =
   'M47 9C57 7 58 21 66 21C72 21 77 13 84 19C91 26 80 33 82 41C84 48 95 47 94 57C93 66 82 63 78 69C74 75 81 84 73 89C64 94 61 82 53 82C45 82 43 94 33 91C24 88 30 77 25 72C20 67 9 73 6 63C4 54 17 53 18 45C19 38 9 34 14 26C19 18 28 26 34 23C40 20 39 11 47 9Z';
-
-function wrapInSvg(body: string): string {
-  return `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 100 100">${body}</svg>`;
-}
 
 function drawDot(x: number, y: number, radius: number): string {
   return `<g transform="translate(${x} ${y}) scale(${radius / 10})">

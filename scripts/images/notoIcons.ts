@@ -5,6 +5,7 @@ import {getIconData, iconToHTML, iconToSVG} from '@iconify/utils';
 export const EXTRA_NOTO_ICONS: Readonly<Record<string, string>> = {
   'art-crayon': 'crayon',
   'art-hand': 'backhand-index-pointing-up-medium-skin-tone',
+  'art-jellyfish': 'jellyfish',
   'art-magnifier': 'magnifying-glass-tilted-left',
   'art-sparkles': 'sparkles',
   'art-tropical-fish': 'tropical-fish',

@@ -1,0 +1,58 @@
+import {memo, type ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {useScreenMetrics} from '../hooks/useScreenMetrics';
+import {Picture} from '../Picture';
+import {Backdrop} from './Backdrop';
+import {SCENES} from './scenes';
+import {layOutGroundSprites, layOutSkyImages} from './spriteLayout';
+import type {SceneDefinition} from './types';
+
+export type SceneId = keyof typeof SCENES;
+
+interface SceneProps {
+  sceneId: SceneId;
+  /** Height of the strip at the bottom of the screen that no control covers. */
+  groundHeight: number;
+}
+
+function SceneView({sceneId, groundHeight}: SceneProps): ReactElement {
+  const screen = useScreenMetrics();
+  const {insets} = screen;
+  const scene: SceneDefinition = SCENES[sceneId];
+  const topBar = {
+    x: insets.left,
+    y: insets.top + screen.gap,
+    width: screen.width - insets.left - insets.right,
+    height: screen.targetSize,
+  };
+  const images = [
+    ...layOutSkyImages(scene.skyImageIds ?? [], topBar),
+    ...layOutGroundSprites(scene.groundSprites, screen, groundHeight),
+  ];
+
+  return (
+    <View aria-hidden style={styles.scene}>
+      <Backdrop scene={scene} screen={screen} groundHeight={groundHeight} />
+      {images.map(({imageId, x, y, width, height}, index) => (
+        <Picture
+          key={index}
+          imageId={imageId}
+          size={width}
+          style={[styles.image, {left: x, top: y, height}]}
+        />
+      ))}
+    </View>
+  );
+}
+
+/** The full-screen backdrop of a child screen. */
+export const Scene = memo(SceneView);
+
+const styles = StyleSheet.create({
+  scene: {
+    ...StyleSheet.absoluteFill,
+    overflow: 'hidden',
+    pointerEvents: 'none',
+  },
+  image: {position: 'absolute'},
+});

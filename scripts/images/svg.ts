@@ -1,0 +1,11 @@
+import sharp, {type Sharp} from 'sharp';
+
+/** Renders `svg` with its shorter side at `sizePx`, keeping its aspect ratio. */
+export function rasterizeSvg(svg: string, sizePx: number): Sharp {
+  return sharp(Buffer.from(svg)).resize(sizePx, sizePx, {fit: 'outside'});
+}
+
+/** Makes a document of `body`, which is drawn in a 0-100 box. */
+export function wrapInSvg(body: string): string {
+  return `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 100 100">${body}</svg>`;
+}
