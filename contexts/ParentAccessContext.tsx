@@ -1,7 +1,6 @@
 import {
   createContext,
   useCallback,
-  useContext,
   useEffect,
   useMemo,
   useRef,
@@ -10,6 +9,7 @@ import {
   type ReactElement,
 } from 'react';
 import {AppState} from 'react-native';
+import {useRequiredContext} from './useRequiredContext';
 
 // openSettings() resolves before AppState reports the background.
 const EXEMPTION_GRACE_MS = 1500;
@@ -76,11 +76,5 @@ export function ParentAccessProvider({
 }
 
 export function useParentAccess(): ParentAccessContextValue {
-  const value = useContext(ParentAccessContext);
-  if (!value) {
-    throw new Error(
-      'useParentAccess must be called inside ParentAccessProvider',
-    );
-  }
-  return value;
+  return useRequiredContext(ParentAccessContext);
 }

@@ -2,7 +2,6 @@ import {sumBy} from 'es-toolkit/math';
 import {
   createContext,
   useCallback,
-  useContext,
   useEffect,
   useMemo,
   useRef,
@@ -22,6 +21,7 @@ import type {Child, DailyUsage} from '../domain/types';
 import {UsageCache} from '../storage/usageCache';
 import {useChildren} from './ChildrenContext';
 import {useServices} from './ServicesContext';
+import {useRequiredContext} from './useRequiredContext';
 import {useStorageWrite} from './useStorageWrite';
 
 const TICK_INTERVAL_MS = 1000;
@@ -82,11 +82,7 @@ export function ScreenTimeProvider({
 }
 
 function useScreenTime(): ScreenTimeContextValue {
-  const value = useContext(ScreenTimeContext);
-  if (!value) {
-    throw new Error('useScreenTime must be called inside ScreenTimeProvider');
-  }
-  return value;
+  return useRequiredContext(ScreenTimeContext);
 }
 
 /** Renders the caller again only when the selected value changes. */

@@ -1,7 +1,6 @@
 import {
   createContext,
   useCallback,
-  useContext,
   useMemo,
   useRef,
   useState,
@@ -10,6 +9,7 @@ import {
 } from 'react';
 import {saveSettings, type Settings} from '../storage/settingsStore';
 import {useServices} from './ServicesContext';
+import {useRequiredContext} from './useRequiredContext';
 import {useStorageWrite} from './useStorageWrite';
 
 interface SettingsContextValue {
@@ -47,9 +47,5 @@ export function SettingsProvider({
 }
 
 export function useSettings(): SettingsContextValue {
-  const value = useContext(SettingsContext);
-  if (!value) {
-    throw new Error('useSettings must be called inside SettingsProvider');
-  }
-  return value;
+  return useRequiredContext(SettingsContext);
 }

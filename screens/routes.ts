@@ -3,10 +3,10 @@ import type {GameId} from '../domain/types';
 
 export type RouteParams = {
   ChildPicker: undefined;
+  /** Shows Time to rest while the active child has no time left. */
   Home: undefined;
   Game: {gameId: GameId; nextGameIds?: GameId[]};
   StickerAlbum: undefined;
-  TimeUp: undefined;
   Gate: {destination: 'ParentMenu' | 'AddTime'};
   ParentMenu: undefined;
   AddTime: undefined;

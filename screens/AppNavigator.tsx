@@ -1,0 +1,98 @@
+import {NavigationContainer} from '@react-navigation/native';
+import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import {useEffect, useRef, useState, type ReactElement} from 'react';
+import {useParentAccess} from '../contexts/ParentAccessContext';
+import {
+  useIsTimeUp,
+  useMinutesLeft,
+  useScreenTimeCounter,
+} from '../contexts/ScreenTimeContext';
+import {ChildPickerScreen} from './child/ChildPickerScreen';
+import {HomeScreen} from './child/HomeScreen';
+import {LastMinuteCue} from './child/LastMinuteCue';
+import {TimeUpScreen} from './child/TimeUpScreen';
+import {GameScreen} from './games/GameScreen';
+import {AboutScreen} from './parent/AboutScreen';
+import {AddTimeScreen} from './parent/AddTimeScreen';
+import {ChildEditorScreen} from './parent/ChildEditorScreen';
+import {
+  ChildDraftContext,
+  type ChildDraft,
+} from './parent/editor/ChildDraftContext';
+import {GateScreen} from './parent/GateScreen';
+import {ParentMenuScreen} from './parent/ParentMenuScreen';
+import {SettingsScreen} from './parent/SettingsScreen';
+import type {RouteParams, ScreenProps} from './routes';
+
+const Stack = createNativeStackNavigator<RouteParams>();
+
+/** Routes on which screen time is counted. */
+const PLAY_ROUTE_NAMES = ['Home', 'Game', 'StickerAlbum'];
+
+function HomeRoute(props: ScreenProps<'Home'>): ReactElement {
+  return useIsTimeUp() ? (
+    <TimeUpScreen {...props} />
+  ) : (
+    <HomeScreen {...props} />
+  );
+}
+
+function ScreenTimeOverlay(): ReactElement | null {
+  return useMinutesLeft() === 1 ? <LastMinuteCue /> : null;
+}
+
+/**
+ * Access follows from which routes exist: games only while the active child
+ * has time left, and parent screens only while the gate is unlocked.
+ */
+export function AppNavigator(): ReactElement {
+  const {isUnlocked, lock} = useParentAccess();
+  const isTimeUp = useIsTimeUp();
+  const childDraftRef = useRef<ChildDraft | null>(null);
+  const [routeName, setRouteName] = useState('ChildPicker');
+  const isPlayRoute = PLAY_ROUTE_NAMES.includes(routeName);
+  const isChildRoute = isPlayRoute || routeName === 'ChildPicker';
+
+  useScreenTimeCounter(isPlayRoute && !isTimeUp);
+
+  useEffect(() => {
+    if (isChildRoute && isUnlocked) {
+      lock();
+    }
+  }, [isChildRoute, isUnlocked, lock]);
+
+  return (
+    <ChildDraftContext value={childDraftRef}>
+      <NavigationContainer
+        direction="ltr"
+        documentTitle={{enabled: false}}
+        onStateChange={state =>
+          state && setRouteName(state.routes[state.index].name)
+        }>
+        <Stack.Navigator
+          screenOptions={{headerShown: false, animation: 'fade'}}>
+          <Stack.Group screenOptions={{gestureEnabled: false}}>
+            <Stack.Screen name="ChildPicker" component={ChildPickerScreen} />
+            <Stack.Screen name="Home" component={HomeRoute} />
+            {!isTimeUp && (
+              <>
+                <Stack.Screen name="Game" component={GameScreen} />
+              </>
+            )}
+          </Stack.Group>
+          <Stack.Screen name="Gate" component={GateScreen} />
+          {isUnlocked && (
+            <>
+              <Stack.Screen name="ParentMenu" component={ParentMenuScreen} />
+              <Stack.Screen name="AddTime" component={AddTimeScreen} />
+              <Stack.Screen name="ChildEditor" component={ChildEditorScreen} />
+              <Stack.Screen name="Settings" component={SettingsScreen} />
+              <Stack.Screen name="About" component={AboutScreen} />
+            </>
+          )}
+        </Stack.Navigator>
+      </NavigationContainer>
+      {isPlayRoute && <ScreenTimeOverlay />}
+    </ChildDraftContext>
+  );
+}

@@ -1,0 +1,121 @@
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import appConfig from '../../app.json';
+import {AppText} from '../../components/AppText';
+import {useScreenMetrics} from '../../components/hooks/useScreenMetrics';
+import {Panel} from '../../components/Panel';
+import {ParentPage} from '../../components/ParentPage';
+import {Picture} from '../../components/Picture';
+import {RADII, SPACING, TONES} from '../../config/theme';
+import type {ScreenProps} from '../routes';
+import {Columns} from './Columns';
+import {InfoRow, type InfoRowProps} from './InfoRow';
+
+const PRIVACY_ROWS: readonly InfoRowProps[] = [
+  {
+    icon: 'shield-check',
+    tone: TONES.teal,
+    label: 'No personal data is collected',
+    description:
+      'There are no accounts, ads, purchases or analytics. The app never uses the internet.',
+  },
+  {
+    icon: 'cellphone-lock',
+    tone: TONES.blue,
+    label: 'Your data stays here',
+    description:
+      'Names, progress and recordings are kept only on this device, and are left out of backups.',
+  },
+  {
+    icon: 'microphone',
+    tone: TONES.orange,
+    label: 'You control the microphone',
+    description: 'It is on only while a grown-up records a letter or a word.',
+  },
+  {
+    icon: 'trash-can',
+    tone: TONES.coral,
+    label: 'Delete at any time',
+    description:
+      'Delete one child from their profile, or everything in Settings.',
+  },
+];
+
+const CREDIT_ROWS: readonly InfoRowProps[] = [
+  {
+    icon: 'book-open-variant',
+    tone: TONES.green,
+    label: 'Words',
+    description:
+      "Checked against the Dhivehi Academy's Radheef, GATITOS (CC BY 4.0) and other dictionaries. Not yet reviewed by a native speaker.",
+  },
+  {
+    icon: 'account-voice',
+    tone: TONES.purple,
+    label: 'Voices and music',
+    description:
+      "Computer voices made with Festival's NSK (GPL 2 or later) and CMU SLT voices. Instruments from FluidR3 (MIT).",
+  },
+  {
+    icon: 'palette',
+    tone: TONES.pink,
+    label: 'Pictures',
+    description:
+      'Noto Emoji by Google and Material Design Icons by Pictogrammers (Apache 2.0), with our own drawings.',
+  },
+  {
+    icon: 'format-font',
+    tone: TONES.yellow,
+    label: 'Fonts',
+    description:
+      'Noto Sans Thaana, Baloo 2 and Quicksand (SIL Open Font License).',
+  },
+];
+
+function renderSection(
+  title: string,
+  rows: readonly InfoRowProps[],
+): ReactElement {
+  return (
+    <Panel title={title} style={styles.section}>
+      {rows.map(row => (
+        <InfoRow key={row.label} {...row} />
+      ))}
+    </Panel>
+  );
+}
+
+export function AboutScreen({navigation}: ScreenProps<'About'>): ReactElement {
+  const {isTablet} = useScreenMetrics();
+  const {name, version} = appConfig.expo;
+  return (
+    <ParentPage title="About" onBack={navigation.goBack}>
+      <View style={styles.banner}>
+        <Picture imageId="art-dhoni-afloat" size={isTablet ? 96 : 72} />
+        <View style={styles.bannerText}>
+          <AppText variant="title">{name}</AppText>
+          <AppText>Thaana letters and first Dhivehi words</AppText>
+          <AppText variant="caption">Version {version}</AppText>
+        </View>
+      </View>
+      <Columns
+        left={renderSection('Privacy', PRIVACY_ROWS)}
+        right={renderSection('Credits', CREDIT_ROWS)}
+      />
+    </ParentPage>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.lg,
+    padding: SPACING.md,
+    borderRadius: RADII.md,
+    backgroundColor: TONES.teal.tint,
+  },
+  bannerText: {flexShrink: 1},
+  section: {flexGrow: 1},
+});

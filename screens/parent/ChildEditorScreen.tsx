@@ -1,0 +1,115 @@
+import {usePreventRemove} from '@react-navigation/native';
+import {useEffect, useRef, useState, type ReactElement} from 'react';
+import type {ScrollView} from 'react-native';
+import {useScreenMetrics} from '../../components/hooks/useScreenMetrics';
+import {ParentPage} from '../../components/ParentPage';
+import {useChildren} from '../../contexts/ChildrenContext';
+import type {ScreenProps} from '../routes';
+import {Columns} from './Columns';
+import {AvatarField} from './editor/AvatarField';
+import {ChildDataPanel} from './editor/ChildDataPanel';
+import {DailyLimitField} from './editor/DailyLimitField';
+import {EditorDialog, type EditorDialogId} from './editor/EditorDialog';
+import {NameField} from './editor/NameField';
+import {useChildForm} from './editor/useChildForm';
+import {FooterButton} from './FooterButton';
+
+interface OpenDialog {
+  dialogId: EditorDialogId;
+  onConfirm: () => void;
+}
+
+export function ChildEditorScreen({
+  navigation,
+  route,
+}: ScreenProps<'ChildEditor'>): ReactElement {
+  const {childId} = route.params;
+  const {children, addChild, updateChild, resetStars, deleteChild} =
+    useChildren();
+  const child = children.find(({id}) => id === childId);
+  const {isTablet, isLandscape} = useScreenMetrics();
+  const [dialog, setDialog] = useState<OpenDialog | null>(null);
+  const [isClosing, setIsClosing] = useState(false);
+  const {form, hasUnsavedChanges} = useChildForm(child, isClosing);
+  const scrollRef = useRef<ScrollView>(null);
+  const hasStartedWrite = useRef(false);
+
+  usePreventRemove(hasUnsavedChanges, () =>
+    setDialog({dialogId: 'discard', onConfirm: () => setIsClosing(true)}),
+  );
+
+  // Leaves in an effect, once a render has turned usePreventRemove off.
+  useEffect(() => {
+    if (isClosing) {
+      navigation.goBack();
+    }
+  }, [isClosing, navigation]);
+
+  async function writeAndClose(write: () => Promise<boolean>): Promise<void> {
+    if (hasStartedWrite.current) {
+      return;
+    }
+    hasStartedWrite.current = true;
+    if (await write()) {
+      setIsClosing(true);
+    } else {
+      hasStartedWrite.current = false;
+    }
+  }
+
+  const saveProfile = form.handleSubmit(
+    profile =>
+      writeAndClose(() =>
+        child ? updateChild(child.id, profile) : addChild(profile),
+      ),
+    () => scrollRef.current?.scrollTo({y: 0}),
+  );
+  const saveButton = (
+    <FooterButton label="Save" icon="check-bold" onPress={saveProfile} />
+  );
+  // On a landscape phone, the keyboard and a footer would hide the name field.
+  const hasFooter = isTablet || !isLandscape;
+
+  return (
+    <ParentPage
+      title={childId ? 'Edit child' : 'Add child'}
+      onBack={navigation.goBack}
+      scrollRef={scrollRef}
+      footer={hasFooter && saveButton}
+      overlay={
+        dialog && <EditorDialog {...dialog} onClose={() => setDialog(null)} />
+      }>
+      <Columns
+        left={
+          <>
+            <NameField control={form.control} />
+            <AvatarField control={form.control} />
+          </>
+        }
+        right={
+          <>
+            <DailyLimitField control={form.control} />
+            {!hasFooter && saveButton}
+            {child && (
+              <ChildDataPanel
+                starCount={child.stars}
+                onResetStars={() =>
+                  setDialog({
+                    dialogId: 'resetStars',
+                    onConfirm: () => resetStars(child.id),
+                  })
+                }
+                onDelete={() =>
+                  setDialog({
+                    dialogId: 'deleteChild',
+                    onConfirm: () => writeAndClose(() => deleteChild(child.id)),
+                  })
+                }
+              />
+            )}
+          </>
+        }
+      />
+    </ParentPage>
+  );
+}

@@ -1,0 +1,105 @@
+import {useEffect, useState, type ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {AppText} from '../../components/AppText';
+import {Icon} from '../../components/Icon';
+import {ParentPage} from '../../components/ParentPage';
+import {SPACING, TONES} from '../../config/theme';
+import {useChildren} from '../../contexts/ChildrenContext';
+import type {ScreenProps} from '../routes';
+import {ActionCard} from './ActionCard';
+import {Columns} from './Columns';
+import {useChildDraftRef} from './editor/ChildDraftContext';
+import {FooterButton} from './FooterButton';
+import {ChildCard} from './menu/ChildCard';
+import {EmptyChildList} from './menu/EmptyChildList';
+import {FamilyStats} from './menu/FamilyStats';
+
+export function ParentMenuScreen({
+  navigation,
+}: ScreenProps<'ParentMenu'>): ReactElement {
+  const {children} = useChildren();
+  const draftRef = useChildDraftRef();
+  const [initialChildCount] = useState(children.length);
+  const hasAddedChild = children.length > initialChildCount;
+
+  useEffect(() => {
+    if (draftRef.current) {
+      navigation.navigate('ChildEditor', {childId: draftRef.current.childId});
+    }
+  }, [draftRef, navigation]);
+
+  const childCards = children.map(child => (
+    <ChildCard
+      key={child.id}
+      child={child}
+      onOpenReport={() =>
+        navigation.navigate('ProgressReport', {childId: child.id})
+      }
+      onEdit={() => navigation.navigate('ChildEditor', {childId: child.id})}
+    />
+  ));
+
+  return (
+    <ParentPage
+      title="Grown-ups"
+      onBack={navigation.goBack}
+      footer={
+        hasAddedChild && (
+          <FooterButton
+            label="Start playing"
+            icon="play"
+            tone={TONES.yellow}
+            onPress={navigation.goBack}
+          />
+        )
+      }>
+      {children.length > 0 && <FamilyStats />}
+      <Columns
+        leftFlex={1.5}
+        left={children.length > 0 ? childCards : <EmptyChildList />}
+        right={
+          <>
+            <ActionCard
+              label="Add child"
+              description="Name, animal and daily limit"
+              icon="account-plus"
+              tone={TONES.teal}
+              onPress={() => navigation.navigate('ChildEditor', {})}
+            />
+            <ActionCard
+              label="Voice recordings"
+              description="Let them hear your voice"
+              icon="microphone"
+              tone={TONES.orange}
+              onPress={() => navigation.navigate('VoiceRecorder')}
+            />
+            <ActionCard
+              label="Settings"
+              description="Sound, music and your data"
+              icon="cog"
+              tone={TONES.blue}
+              onPress={() => navigation.navigate('Settings')}
+            />
+          </>
+        }
+      />
+      <View style={styles.privacyNote}>
+        <Icon name="shield-check" size={22} color={TONES.teal.edge} />
+        <AppText variant="caption" style={styles.privacyText}>
+          Everything stays on this device.
+        </AppText>
+      </View>
+    </ParentPage>
+  );
+}
+
+const styles = StyleSheet.create({
+  privacyNote: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.sm,
+    padding: SPACING.sm,
+  },
+  privacyText: {flexShrink: 1},
+});

@@ -1,0 +1,93 @@
+import {useState, type ReactElement} from 'react';
+import {Button} from '../../components/Button';
+import {ConfirmDialog} from '../../components/ConfirmDialog';
+import {Panel} from '../../components/Panel';
+import {ParentPage} from '../../components/ParentPage';
+import {TONES} from '../../config/theme';
+import {useSettings} from '../../contexts/SettingsContext';
+import type {ScreenProps} from '../routes';
+import {ActionCard} from './ActionCard';
+import {Columns} from './Columns';
+import {InfoRow} from './InfoRow';
+import {SwitchRow} from './settings/SwitchRow';
+import {useDeleteAllData} from './settings/useDeleteAllData';
+
+export function SettingsScreen({
+  navigation,
+}: ScreenProps<'Settings'>): ReactElement {
+  const {settings, updateSettings} = useSettings();
+  const deleteAllData = useDeleteAllData();
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  const dialog = isConfirming && (
+    <ConfirmDialog
+      icon="trash-can"
+      title="Delete all data?"
+      message="Every child, all stars and progress, your recordings and your settings will be deleted. This cannot be undone."
+      confirmLabel="Delete everything"
+      onCancel={() => setIsConfirming(false)}
+      onConfirm={() => {
+        setIsConfirming(false);
+        deleteAllData();
+      }}
+    />
+  );
+
+  return (
+    <ParentPage title="Settings" onBack={navigation.goBack} overlay={dialog}>
+      <Columns
+        left={
+          <>
+            <Panel title="Sound">
+              <SwitchRow
+                label="Sound effects"
+                description="Cheers and pops. Letters and words are always spoken."
+                icon="volume-high"
+                tone={TONES.orange}
+                isOn={settings.sfxOn}
+                onChange={sfxOn => updateSettings({sfxOn})}
+              />
+              <SwitchRow
+                label="Music"
+                description="A quiet tune between games."
+                icon="music"
+                tone={TONES.purple}
+                isOn={settings.musicOn}
+                onChange={musicOn => updateSettings({musicOn})}
+              />
+            </Panel>
+            <ActionCard
+              label="About"
+              description="Privacy and credits"
+              icon="information"
+              tone={TONES.blue}
+              onPress={() => navigation.navigate('About')}
+            />
+          </>
+        }
+        right={
+          <Panel title="Your data">
+            <InfoRow
+              label="Kept on this device"
+              description="Profiles, progress and recordings are never sent anywhere."
+              icon="shield-check"
+              tone={TONES.teal}
+            />
+            <InfoRow
+              label="Start afresh"
+              description="There is no backup, so deleted data cannot be brought back."
+              icon="restart"
+              tone={TONES.coral}
+            />
+            <Button
+              label="Delete all data"
+              icon="trash-can"
+              tone={TONES.coral}
+              onPress={() => setIsConfirming(true)}
+            />
+          </Panel>
+        }
+      />
+    </ParentPage>
+  );
+}

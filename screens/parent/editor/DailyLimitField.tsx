@@ -1,0 +1,97 @@
+import type {ReactElement} from 'react';
+import {useController, type Control} from 'react-hook-form';
+import {StyleSheet, View} from 'react-native';
+import {AppText} from '../../../components/AppText';
+import {CardButton} from '../../../components/CardButton';
+import {Panel} from '../../../components/Panel';
+import {RoundButton} from '../../../components/RoundButton';
+import {COLORS, RADII, SPACING, TONES} from '../../../config/theme';
+import {
+  DAILY_LIMIT_STEP_MIN,
+  MAX_DAILY_LIMIT_MIN,
+  stepDailyLimit,
+} from '../../../domain/childProfile';
+import type {ChildProfile} from '../../../domain/types';
+
+const PRESETS_MIN = [null, 15, 30, 60, 90];
+const STEP_BUTTON_SIZE = 52;
+
+export function DailyLimitField({
+  control,
+}: {
+  control: Control<ChildProfile>;
+}): ReactElement {
+  const {field} = useController({control, name: 'dailyLimitMin'});
+  const limitMin = field.value;
+  return (
+    <Panel title="Daily limit">
+      <View style={styles.stepper}>
+        <RoundButton
+          label={`${DAILY_LIMIT_STEP_MIN} minutes less`}
+          icon="minus"
+          size={STEP_BUTTON_SIZE}
+          tone={TONES.yellow}
+          isDisabled={limitMin === null}
+          onPress={() => field.onChange(stepDailyLimit(limitMin, -1))}
+        />
+        <AppText
+          aria-live="polite"
+          variant="title"
+          size={26}
+          align="center"
+          maxFontSizeMultiplier={1.4}
+          style={styles.value}>
+          {limitMin === null ? 'No limit' : `${limitMin} minutes`}
+        </AppText>
+        <RoundButton
+          label={`${DAILY_LIMIT_STEP_MIN} minutes more`}
+          icon="plus"
+          size={STEP_BUTTON_SIZE}
+          tone={TONES.yellow}
+          isDisabled={limitMin === MAX_DAILY_LIMIT_MIN}
+          onPress={() => field.onChange(stepDailyLimit(limitMin, 1))}
+        />
+      </View>
+      <View role="radiogroup" aria-label="Daily limit" style={styles.presets}>
+        {PRESETS_MIN.map(presetMin => (
+          <CardButton
+            key={String(presetMin)}
+            role="radio"
+            label={presetMin === null ? 'Off' : `${presetMin} minutes`}
+            isSelected={presetMin === limitMin}
+            tone={presetMin === limitMin ? TONES.teal : TONES.white}
+            radius={RADII.sm}
+            edgeHeight={4}
+            onPress={() => field.onChange(presetMin)}
+            style={styles.preset}
+            faceStyle={[
+              styles.presetFace,
+              presetMin === limitMin && styles.selectedFace,
+            ]}>
+            <AppText variant="heading" size={18} color={COLORS.textOnTone}>
+              {presetMin ?? 'Off'}
+            </AppText>
+          </CardButton>
+        ))}
+      </View>
+      <AppText variant="caption">
+        When the time is up, the games rest until midnight or until you add
+        more.
+      </AppText>
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  stepper: {flexDirection: 'row', alignItems: 'center'},
+  value: {flex: 1},
+  presets: {flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm},
+  preset: {flexGrow: 1, minWidth: 44},
+  presetFace: {
+    minHeight: 44,
+    paddingHorizontal: SPACING.xs,
+    borderWidth: 1.5,
+    borderColor: COLORS.border,
+  },
+  selectedFace: {borderColor: TONES.teal.base},
+});

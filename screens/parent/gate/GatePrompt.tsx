@@ -1,0 +1,68 @@
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {AppText} from '../../../components/AppText';
+import {useScreenMetrics} from '../../../components/hooks/useScreenMetrics';
+import {RADII, TONES} from '../../../config/theme';
+import {MAX_WRONG_ANSWERS} from '../../../domain/gate';
+
+interface GatePromptProps {
+  questionText: string;
+  input: string;
+  wrongCount: number;
+}
+
+function getStatusMessage(wrongCount: number): string {
+  if (wrongCount === 0) {
+    return 'Type the answer to go in.';
+  }
+  const triesLeft = MAX_WRONG_ANSWERS - wrongCount;
+  return `Not quite. ${triesLeft} ${triesLeft === 1 ? 'try' : 'tries'} left.`;
+}
+
+export function GatePrompt({
+  questionText,
+  input,
+  wrongCount,
+}: GatePromptProps): ReactElement {
+  const {isTablet} = useScreenMetrics();
+  const tone = wrongCount === 0 ? TONES.teal : TONES.orange;
+  return (
+    <>
+      <AppText variant="title" size={isTablet ? 38 : 24} align="center">
+        {questionText}
+      </AppText>
+      <View
+        accessible
+        aria-label={`Your answer: ${input || 'empty'}`}
+        style={[
+          styles.input,
+          {backgroundColor: tone.tint, borderColor: tone.base},
+        ]}>
+        <AppText
+          variant="title"
+          size={isTablet ? 52 : 34}
+          color={tone.text}
+          align="center">
+          {input || '?'}
+        </AppText>
+      </View>
+      <AppText
+        aria-live="polite"
+        variant="label"
+        size={isTablet ? 19 : 16}
+        color={tone.text}
+        align="center">
+        {getStatusMessage(wrongCount)}
+      </AppText>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  input: {
+    width: '60%',
+    paddingVertical: 4,
+    borderWidth: 2,
+    borderRadius: RADII.md,
+  },
+});
