@@ -2,7 +2,6 @@ import {difference} from 'es-toolkit/array';
 import {noop} from 'es-toolkit/function';
 import {
   createContext,
-  useContext,
   useEffect,
   useMemo,
   useState,
@@ -13,6 +12,7 @@ import type {Recording} from '../domain/types';
 import type {AudioService} from '../services/types';
 import {deleteRecording, saveRecording} from '../storage/recordingRepository';
 import {useServices} from './ServicesContext';
+import {useRequiredContext} from './useRequiredContext';
 import {useStorageWrite} from './useStorageWrite';
 
 interface RecordingsContextValue {
@@ -94,9 +94,5 @@ export function RecordingsProvider({
 }
 
 export function useRecordings(): RecordingsContextValue {
-  const value = useContext(RecordingsContext);
-  if (!value) {
-    throw new Error('useRecordings requires a RecordingsProvider ancestor');
-  }
-  return value;
+  return useRequiredContext(RecordingsContext);
 }

@@ -1,6 +1,5 @@
 import {
   createContext,
-  useContext,
   useEffect,
   useLayoutEffect,
   useState,
@@ -16,6 +15,7 @@ import {
 import {useRecordings} from './RecordingsContext';
 import {useServices} from './ServicesContext';
 import {useSettings} from './SettingsContext';
+import {useRequiredContext} from './useRequiredContext';
 
 const SoundContext = createContext<SoundPlayer | null>(null);
 
@@ -45,11 +45,7 @@ export function SoundProvider({children}: {children: ReactNode}): ReactElement {
 
 /** The player and its methods keep their identity across renders. */
 export function useSound(): SoundPlayer {
-  const value = useContext(SoundContext);
-  if (!value) {
-    throw new Error('useSound requires a SoundProvider ancestor');
-  }
-  return value;
+  return useRequiredContext(SoundContext);
 }
 
 /** Music plays while any mounted caller passes isPlaying = true. */

@@ -71,8 +71,10 @@ export function createSoundPlayer(
       updateMusic();
       return canPlay() && speech.speak(clipIds, onClipStart);
     },
-    async playFile(filePath) {
-      return canPlay() ? speech.playFile(filePath) : 'interrupted';
+    playFile(filePath) {
+      if (canPlay()) {
+        speech.playFile(filePath);
+      }
     },
     playFeedback(clipId) {
       if (canPlay() && conditions.sfxOn) {

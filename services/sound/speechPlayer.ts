@@ -1,10 +1,6 @@
 import {noop} from 'es-toolkit/function';
 import type {AudioService} from '../types';
-import {
-  createPlaybackChannel,
-  type PlaybackChannel,
-  type PlaybackResult,
-} from './playbackChannel';
+import {createPlaybackChannel, type PlaybackChannel} from './playbackChannel';
 
 export interface RecordingLookup {
   /** Returns the filePath of the parent's recording of contentId, if any. */
@@ -23,7 +19,7 @@ export interface SpeechPlayer {
     onClipStart?: (index: number) => void,
   ): Promise<boolean>;
   /** Replaces earlier speech with a file that has no Recording row yet. */
-  playFile(filePath: string): Promise<PlaybackResult>;
+  playFile(filePath: string): void;
   stop(): Promise<void>;
   /** Returns the pending speak, or null while there is none. */
   getSequence(): Promise<boolean> | null;
@@ -100,7 +96,7 @@ export function createSpeechPlayer(
     },
     playFile(filePath) {
       stop();
-      return channel.play({filePath});
+      channel.play({filePath});
     },
     stop,
     getSequence: () => sequence,

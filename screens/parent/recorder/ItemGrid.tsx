@@ -1,0 +1,86 @@
+import {useState, type ReactElement} from 'react';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {AppText} from '../../../components/AppText';
+import {useScreenMetrics} from '../../../components/hooks/useScreenMetrics';
+import {ProgressBar} from '../../../components/ProgressBar';
+import {SPACING, TONES} from '../../../config/theme';
+import type {Topic} from '../../../content/topics';
+import {useRecordings} from '../../../contexts/RecordingsContext';
+import {ItemTile} from './ItemTile';
+import {getTopicItems, type RecordableItem} from './recordableItems';
+
+/** Divisors of 24, so that the letters fill every row. */
+const COLUMN_COUNTS = [8, 6, 4, 3, 2];
+
+interface ItemGridProps {
+  topic: Topic;
+  selectedItem?: RecordableItem;
+  onSelect: (item: RecordableItem) => void;
+}
+
+/** The items of a topic, right to left, under a count of the recorded ones. */
+export function ItemGrid({
+  topic,
+  selectedItem,
+  onSelect,
+}: ItemGridProps): ReactElement {
+  const {recordings} = useRecordings();
+  const {isTablet, width} = useScreenMetrics();
+  const {fontScale} = useWindowDimensions();
+  const [gridWidth, setGridWidth] = useState(width);
+
+  const items = getTopicItems(topic);
+  const customCount = items.filter(item =>
+    recordings.has(item.contentId),
+  ).length;
+  const gap = isTablet ? SPACING.md : SPACING.sm;
+  const minTileWidth = isTablet ? 100 : 84;
+  const maxColumnCount = gridWidth / (minTileWidth * fontScale + gap);
+  const columnCount = COLUMN_COUNTS.find(count => count <= maxColumnCount) ?? 1;
+
+  return (
+    <View style={styles.section}>
+      <View style={styles.summary}>
+        <AppText role="heading" variant="heading">
+          {topic.title}
+        </AppText>
+        <AppText variant="caption">
+          {customCount} of {items.length} in your voice
+        </AppText>
+      </View>
+      <ProgressBar fraction={customCount / items.length} tone={TONES.green} />
+      <View
+        style={[styles.grid, {marginHorizontal: -gap / 2}]}
+        onLayout={event => setGridWidth(event.nativeEvent.layout.width)}>
+        {items.map(item => (
+          <View
+            key={item.contentId}
+            style={{
+              width: Math.floor(gridWidth / columnCount),
+              padding: gap / 2,
+            }}>
+            <ItemTile
+              item={item}
+              minWidth={minTileWidth}
+              isCustom={recordings.has(item.contentId)}
+              isSelected={item === selectedItem}
+              onPress={() => onSelect(item)}
+            />
+          </View>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: {gap: SPACING.sm},
+  summary: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACING.md,
+  },
+  grid: {flexDirection: 'row-reverse', flexWrap: 'wrap'},
+});

@@ -1,0 +1,121 @@
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {AppText} from '../../../components/AppText';
+import type {IconName} from '../../../components/Icon';
+import {IconBadge} from '../../../components/IconBadge';
+import {COLORS, RADII, SPACING, TONES, type Tone} from '../../../config/theme';
+import {Countdown} from './Countdown';
+import type {RecorderStatus} from './useRecorder';
+
+interface Message {
+  icon: IconName;
+  tone: Tone;
+  title: string;
+  detail: string;
+}
+
+const REVIEW_MESSAGE: Message = {
+  icon: 'ear-hearing',
+  tone: TONES.blue,
+  title: 'How does it sound?',
+  detail: 'Tap Keep to use it, or record it again.',
+};
+
+const MESSAGES: Record<RecorderStatus, Message> = {
+  idle: {
+    icon: 'account-voice',
+    tone: TONES.white,
+    title: 'Ready when you are',
+    detail: 'Tap Record and say it once. You have 5 seconds.',
+  },
+  starting: {
+    icon: 'microphone',
+    tone: TONES.white,
+    title: 'One moment',
+    detail: 'Turning on the microphone.',
+  },
+  recording: {
+    icon: 'microphone',
+    tone: TONES.pink,
+    title: 'Say it now',
+    detail: 'Tap Stop when you are done.',
+  },
+  recorded: REVIEW_MESSAGE,
+  saving: REVIEW_MESSAGE,
+  kept: {
+    icon: 'check-bold',
+    tone: TONES.green,
+    title: 'Saved',
+    detail: 'Your children will hear you say it in every game.',
+  },
+  deleted: {
+    icon: 'restore',
+    tone: TONES.white,
+    title: 'Recording deleted',
+    detail: 'Your children will hear the default voice again.',
+  },
+  'too-short': {
+    icon: 'timer-sand',
+    tone: TONES.yellow,
+    title: 'That was too short',
+    detail: 'Tap Record, say it, and then tap Stop.',
+  },
+  cancelled: {
+    icon: 'pause',
+    tone: TONES.yellow,
+    title: 'Recording interrupted',
+    detail: 'Nothing has changed. Tap Record to try again.',
+  },
+  failed: {
+    icon: 'microphone-question',
+    tone: TONES.yellow,
+    title: 'Could not record',
+    detail: 'A call or another app may be using the microphone. Try again.',
+  },
+  denied: {
+    icon: 'microphone-off',
+    tone: TONES.orange,
+    title: 'The microphone is off',
+    detail:
+      'Allow it in Settings to record. Until then, your children hear the default voice.',
+  },
+};
+
+export function StatusBanner({status}: {status: RecorderStatus}): ReactElement {
+  const {icon, tone, title, detail} = MESSAGES[status];
+  // A screen reader's announcement would be captured by the open microphone.
+  const isMicrophoneOpen = status === 'starting' || status === 'recording';
+  return (
+    <View
+      aria-live={isMicrophoneOpen ? 'off' : 'polite'}
+      style={[styles.banner, {backgroundColor: tone.tint}]}>
+      {status === 'recording' ? (
+        <Countdown />
+      ) : (
+        <IconBadge
+          icon={icon}
+          size={40}
+          color={tone.text}
+          backgroundColor={COLORS.card}
+        />
+      )}
+      <View style={styles.text}>
+        <AppText variant="label">{title}</AppText>
+        <AppText variant="caption">{detail}</AppText>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    minHeight: 78,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.sm,
+    borderRadius: RADII.md,
+  },
+  text: {flex: 1},
+});
