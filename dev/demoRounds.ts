@@ -1,5 +1,6 @@
 import {LETTERS, type Letter} from '../content/letters';
 import {getWordsInCategory, type Word} from '../content/words';
+import {getStarsEarned, ITEMS_PER_ROUND} from '../domain/roundReducer';
 import {prioritizeCandidates} from '../domain/scheduler';
 import type {GameId} from '../domain/types';
 import type {Database} from '../services/types';
@@ -9,8 +10,6 @@ import {
 } from '../storage/letterProgressRepository';
 import {loadChildProgress} from '../storage/loadChildProgress';
 import {saveCompletedRound} from '../storage/saveCompletedRound';
-
-const ITEM_COUNT = 5;
 
 const POOLS: Partial<Record<GameId, readonly (Letter | Word)[]>> = {
   'learn-letters': [],
@@ -32,7 +31,7 @@ interface DemoRound {
 function listNextLetters(doneIndexes: ReadonlySet<number>): Letter[] {
   return LETTERS.filter(letter => !doneIndexes.has(letter.index)).slice(
     0,
-    ITEM_COUNT,
+    ITEMS_PER_ROUND,
   );
 }
 
@@ -55,7 +54,7 @@ export async function seedRound(
 
   const pool = POOLS[gameId] ?? getWordsInCategory('object');
   const firstAnswers = prioritizeCandidates(pool, progress)
-    .slice(0, ITEM_COUNT)
+    .slice(0, ITEMS_PER_ROUND)
     .map(({contentId}) => ({
       contentId,
       isCorrect: Math.random() < accuracy,
@@ -65,9 +64,9 @@ export async function seedRound(
   await saveCompletedRound(database, childId, {
     gameId,
     startedAt,
-    correct: ITEM_COUNT,
+    correct: ITEMS_PER_ROUND,
     wrong,
-    starsEarned: Math.max(1, 3 - Math.ceil(wrong / 2)),
+    starsEarned: getStarsEarned(wrong),
     firstAnswers,
   });
 }

@@ -3,6 +3,7 @@ import {sumBy} from 'es-toolkit/math';
 import {LETTERS, type Letter} from '../content/letters';
 import {TOPICS, type Topic} from '../content/topics';
 import {WORDS, type Word} from '../content/words';
+import {getMinutesUsed} from './allowance';
 import {getLocalDate, listRecentDates} from './dates';
 import {isMastered} from './leitner';
 import {getTotalRoundCount, type ChildProgress} from './progress';
@@ -10,8 +11,10 @@ import type {DailyUsage, RoundResult} from './types';
 
 export const REPORT_DAY_COUNT = 7;
 const MAX_PRACTICE_ITEM_COUNT = 6;
+const GROUP_TITLES = ['Today', 'Yesterday', 'Earlier'] as const;
 
-export type LetterStatus = 'new' | 'seen' | 'traced' | 'mastered';
+export const LETTER_STATUSES = ['new', 'seen', 'traced', 'mastered'] as const;
+export type LetterStatus = (typeof LETTER_STATUSES)[number];
 
 export interface TopicProgress {
   topic: Topic;
@@ -27,7 +30,7 @@ export interface DailyMinutes {
 }
 
 export interface ResultGroup {
-  title: string;
+  title: (typeof GROUP_TITLES)[number];
   results: RoundResult[];
 }
 
@@ -104,8 +107,8 @@ function listDailyMinutes(
   nowMs: number,
 ): DailyMinutes[] {
   return listRecentDates(REPORT_DAY_COUNT, nowMs).map(date => {
-    const usedSec = usage.find(row => row.date === date)?.usedSec ?? 0;
-    return {date, minutes: Math.floor(usedSec / 60)};
+    const dailyUsage = usage.find(row => row.date === date);
+    return {date, minutes: dailyUsage ? getMinutesUsed(dailyUsage) : 0};
   });
 }
 
@@ -117,12 +120,10 @@ function groupResults(
   const titlesByDate = {[today]: 'Today', [yesterday]: 'Yesterday'};
   const getTitle = (result: RoundResult): string =>
     titlesByDate[getLocalDate(Date.parse(result.startedAt))] ?? 'Earlier';
-  return ['Today', 'Yesterday', 'Earlier']
-    .map(title => ({
-      title,
-      results: results.filter(result => getTitle(result) === title),
-    }))
-    .filter(group => group.results.length > 0);
+  return GROUP_TITLES.map(title => ({
+    title,
+    results: results.filter(result => getTitle(result) === title),
+  })).filter(group => group.results.length > 0);
 }
 
 export function createReport(
