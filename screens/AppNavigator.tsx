@@ -21,7 +21,9 @@ import {
 } from './parent/editor/ChildDraftContext';
 import {GateScreen} from './parent/GateScreen';
 import {ParentMenuScreen} from './parent/ParentMenuScreen';
+import {ProgressReportScreen} from './parent/ProgressReportScreen';
 import {SettingsScreen} from './parent/SettingsScreen';
+import {VoiceRecorderScreen} from './parent/VoiceRecorderScreen';
 import type {RouteParams, ScreenProps} from './routes';
 
 const Stack = createNativeStackNavigator<RouteParams>();
@@ -86,6 +88,14 @@ export function AppNavigator(): ReactElement {
               <Stack.Screen name="ParentMenu" component={ParentMenuScreen} />
               <Stack.Screen name="AddTime" component={AddTimeScreen} />
               <Stack.Screen name="ChildEditor" component={ChildEditorScreen} />
+              <Stack.Screen
+                name="ProgressReport"
+                component={ProgressReportScreen}
+              />
+              <Stack.Screen
+                name="VoiceRecorder"
+                component={VoiceRecorderScreen}
+              />
               <Stack.Screen name="Settings" component={SettingsScreen} />
               <Stack.Screen name="About" component={AboutScreen} />
             </>
