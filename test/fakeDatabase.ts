@@ -1,3 +1,4 @@
+import seedrandom from 'seedrandom';
 import initSqlJs from 'sql.js';
 import {
   createSqlJsDatabase,
@@ -7,10 +8,22 @@ import {
 
 // Starts at import, before any test installs fake timers.
 const sqlJsPromise = initSqlJs();
+const getFileNameRandom = seedrandom('database-file-names');
+
+// sql.js names its in-memory file with Math.random, which restarts from one
+// seed in every test, so tests would share a file.
+async function createConnection() {
+  const {Database} = await sqlJsPromise;
+  const testRandom = Math.random;
+  Math.random = getFileNameRandom;
+  const connection = new Database();
+  Math.random = testRandom;
+  return connection;
+}
 
 /** An empty, unopened Database on real SQLite, with switches for failures. */
 export async function createFakeDatabase() {
-  const connection = new (await sqlJsPromise).Database();
+  const connection = await createConnection();
   const database = createSqlJsDatabase(connection);
 
   const fakeDatabase = {
