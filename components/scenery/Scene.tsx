@@ -1,5 +1,6 @@
 import {memo, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {getRectStyle} from '../getRectStyle';
 import {useScreenMetrics} from '../hooks/useScreenMetrics';
 import {Picture} from '../Picture';
 import {Backdrop} from './Backdrop';
@@ -33,12 +34,12 @@ function SceneView({sceneId, groundHeight}: SceneProps): ReactElement {
   return (
     <View aria-hidden style={styles.scene}>
       <Backdrop scene={scene} screen={screen} groundHeight={groundHeight} />
-      {images.map(({imageId, x, y, width, height}, index) => (
+      {images.map((image, index) => (
         <Picture
           key={index}
-          imageId={imageId}
-          size={width}
-          style={[styles.image, {left: x, top: y, height}]}
+          imageId={image.imageId}
+          size={image.width}
+          style={getRectStyle(image)}
         />
       ))}
     </View>
@@ -54,5 +55,4 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     pointerEvents: 'none',
   },
-  image: {position: 'absolute'},
 });

@@ -54,11 +54,11 @@ export const ISLAND_SCENES = {
     skyImageIds: ['art-gulls', 'art-sun-and-cloud'],
   },
   sand: {
-    backgroundColors: ['#FBE0A6', '#FBE0A6'],
+    backgroundColors: ['#FFE7B3', '#FFE7B3'],
     bands: [
-      {edge: 'dune', level: 1.8, color: '#F9DB9C'},
-      {edge: 'dune', level: 1.55, color: '#FBE0A6'},
-      {edge: 'dune', level: 1.3, color: '#F9DB9C'},
+      {edge: 'dune', level: 1.8, color: '#FDE1A7'},
+      {edge: 'dune', level: 1.55, color: '#FFE7B3'},
+      {edge: 'dune', level: 1.3, color: '#FDE1A7'},
       {edge: 'dune', level: 0.72, color: '#EFCB88', mascotLevel: 1.04},
       {
         edge: 'dune',

@@ -76,13 +76,13 @@ export const SEA_SCENES = {
   night: {
     backgroundColors: ['#141E4D', '#263A7D', '#4A62A8'],
     bands: [
-      {edge: 'scallop', level: 1.2, color: '#42599E'},
-      {edge: 'flat', level: 1.08, color: '#2C5A9C'},
-      {edge: 'ripple', level: 0.84, color: '#234C8C'},
-      {edge: 'ripple', level: 0.54, color: '#1C407C'},
-      {edge: 'ripple', level: 0.24, color: '#17356B'},
+      {edge: 'scallop', level: 1.2, color: '#566DB5'},
+      {edge: 'flat', level: 1.08, color: '#4C7CC4'},
+      {edge: 'ripple', level: 0.84, color: '#406EB8'},
+      {edge: 'ripple', level: 0.54, color: '#335DA6'},
+      {edge: 'ripple', level: 0.24, color: '#284C91'},
     ],
-    groundSprites: [SPRITES.nightIsland],
+    groundSprites: [SPRITES.nightIsland, SPRITES.nightDhoni],
     skyImageIds: ['art-stars', 'art-moon-and-stars'],
   },
 } satisfies Record<string, SceneDefinition>;

@@ -21,6 +21,7 @@ export const SPRITES = {
   jetty: {imageId: 'art-jetty', aspectRatio: 2.3, scale: 0.9, elevation: 0.08},
   lighthouse: {imageId: 'art-lighthouse', aspectRatio: 1.5, scale: 0.9, elevation: 0.08},
   mosque: {imageId: 'word-mosque', aspectRatio: 1, scale: 0.84, elevation: 0.14},
+  nightDhoni: {imageId: 'art-dhoni-night', aspectRatio: 1, scale: 0.6, elevation: 0.22},
   nightIsland: {imageId: 'art-island-night', aspectRatio: 1.9, scale: 0.76, elevation: 0.22},
   octopus: {imageId: 'word-octopus', aspectRatio: 1, scale: 0.56, elevation: 0.1},
   palms: {imageId: 'art-palms', aspectRatio: 1.2, scale: 0.88, elevation: 0.1},

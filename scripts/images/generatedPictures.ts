@@ -19,7 +19,7 @@ const DOT_ROWS: Readonly<Record<string, readonly number[]>> = {
 };
 
 const PAINT_BLOB_PATH =
-  'M47 9C57 7 58 21 66 21C72 21 77 13 84 19C91 26 80 33 82 41C84 48 95 47 94 57C93 66 82 63 78 69C74 75 81 84 73 89C64 94 61 82 53 82C45 82 43 94 33 91C24 88 30 77 25 72C20 67 9 73 6 63C4 54 17 53 18 45C19 38 9 34 14 26C19 18 28 26 34 23C40 20 39 11 47 9Z';
+  'M42 6C53 3 53 21 61 22C68 23 73 11 82 17C91 24 76 32 79 39C82 45 96 42 96 53C96 64 81 58 78 65C76 71 88 78 81 86C73 93 68 78 60 80C53 82 56 94 45 94C34 94 39 80 32 77C26 75 17 86 10 77C4 68 21 64 20 57C19 50 4 53 5 41C6 29 20 37 27 31C35 24 30 9 42 6ZM13 18A5 5 0 1 1 23 18A5 5 0 1 1 13 18ZM87 71A3.5 3.5 0 1 1 94 71A3.5 3.5 0 1 1 87 71ZM22 90A3.5 3.5 0 1 1 29 90A3.5 3.5 0 1 1 22 90Z';
 
 function drawDot(x: number, y: number, radius: number): string {
   return `<g transform="translate(${x} ${y}) scale(${radius / 10})">
@@ -51,7 +51,7 @@ function drawPaintBlob(colour: string): string {
   return `<g fill="${colour}" stroke-width="2.4">
     <path d="${PAINT_BLOB_PATH}" stroke="${colour}"/>
     <path d="${PAINT_BLOB_PATH}" stroke="#000" stroke-opacity=".22"/>
-    <path d="M29 44Q31 34 41 31" fill="none" stroke="#fff" stroke-opacity=".55" stroke-width="4.5" stroke-linecap="round"/>
+    <path d="M31 47Q33 37 43 33" fill="none" stroke="#fff" stroke-opacity=".55" stroke-width="4.5" stroke-linecap="round"/>
   </g>`;
 }
 

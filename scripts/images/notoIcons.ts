@@ -1,5 +1,5 @@
 import {icons} from '@iconify-json/noto';
-import {getIconData, iconToHTML, iconToSVG} from '@iconify/utils';
+import {wrapInSvg} from './svg';
 
 /** Noto icons that illustrate no word, keyed by image id. */
 export const EXTRA_NOTO_ICONS: Readonly<Record<string, string>> = {
@@ -11,13 +11,36 @@ export const EXTRA_NOTO_ICONS: Readonly<Record<string, string>> = {
   'art-tropical-fish': 'tropical-fish',
 };
 
+/** Icons that need an outline to be visible on a white card. */
+const PALE_ICONS = new Set([
+  'cloud',
+  'cloud-with-rain',
+  'fork-and-knife-with-plate',
+  'tooth',
+]);
+
+function addOutline(body: string): string {
+  return `<filter id="outline" color-interpolation-filters="sRGB">
+    <feGaussianBlur in="SourceAlpha" stdDeviation="1"/>
+    <feComponentTransfer result="spread"><feFuncA type="linear" slope="14" intercept="-1"/></feComponentTransfer>
+    <feFlood flood-color="#AEBBC7"/>
+    <feComposite in2="spread" operator="in"/>
+    <feComposite in="SourceGraphic"/>
+  </filter>
+  <g filter="url(#outline)">${body}</g>`;
+}
+
 export function getNotoSvg(iconName: string): string {
-  const icon = getIconData(icons, iconName);
+  const icon = icons.icons[iconName];
   if (!icon) {
     throw new Error(
       `iconName must be in @iconify-json/noto, received "${iconName}"`,
     );
   }
-  const {attributes, body} = iconToSVG(icon, {height: 'auto'});
-  return iconToHTML(body, attributes);
+  const {body, width = icons.width, height = icons.height} = icon;
+  return wrapInSvg(
+    PALE_ICONS.has(iconName) ? addOutline(body) : body,
+    width,
+    height,
+  );
 }

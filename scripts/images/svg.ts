@@ -5,7 +5,6 @@ export function rasterizeSvg(svg: string, sizePx: number): Sharp {
   return sharp(Buffer.from(svg)).resize(sizePx, sizePx, {fit: 'outside'});
 }
 
-/** Makes a document of `body`, which is drawn in a 0-100 box. */
-export function wrapInSvg(body: string): string {
-  return `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 100 100">${body}</svg>`;
+export function wrapInSvg(body: string, width = 100, height = 100): string {
+  return `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 ${width} ${height}">${body}</svg>`;
 }
