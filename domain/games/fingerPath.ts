@@ -1,0 +1,61 @@
+import {getDistance, type Point} from '../geometry';
+
+/** A touch that stays this close to where it landed is a tap or a resting palm. */
+export const TAP_RADIUS = 16;
+export const MAX_PATH_POINT_COUNT = 500;
+const MIN_POINT_SPACING = 3;
+
+/** Returns path extended to point. A full path first drops every second point. */
+export function extendPath(
+  path: readonly Point[],
+  point: Point,
+): readonly Point[] {
+  'worklet';
+  if (getDistance(path[path.length - 1], point) < MIN_POINT_SPACING) {
+    return path;
+  }
+  const keptPoints =
+    path.length < MAX_PATH_POINT_COUNT
+      ? path
+      : path.filter((_, index) => index % 2 === 0);
+  return [...keptPoints, point];
+}
+
+export function isStationary(path: readonly Point[]): boolean {
+  'worklet';
+  return path.every(point => getDistance(path[0], point) <= TAP_RADIUS);
+}
+
+export function getPathLength(path: readonly Point[]): number {
+  let length = 0;
+  for (let index = 1; index < path.length; index++) {
+    length += getDistance(path[index - 1], path[index]);
+  }
+  return length;
+}
+
+/** Returns pointCount (at least 2) evenly spaced points from one end of path to the other. */
+export function resamplePath(
+  path: readonly Point[],
+  pointCount: number,
+): Point[] {
+  const spacing = getPathLength(path) / (pointCount - 1);
+  const points: Point[] = new Array(pointCount).fill(path[path.length - 1]);
+  let pointIndex = 0;
+  let startOffset = 0;
+  for (let index = 1; index < path.length; index++) {
+    const start = path[index - 1];
+    const end = path[index];
+    const segmentLength = getDistance(start, end);
+    while (pointIndex * spacing < startOffset + segmentLength) {
+      const fraction = (pointIndex * spacing - startOffset) / segmentLength;
+      points[pointIndex] = {
+        x: start.x + (end.x - start.x) * fraction,
+        y: start.y + (end.y - start.y) * fraction,
+      };
+      pointIndex += 1;
+    }
+    startOffset += segmentLength;
+  }
+  return points;
+}

@@ -1,0 +1,90 @@
+import {partition, sortBy} from 'es-toolkit/array';
+import type {Letter} from '../../content/letters';
+import {getDistance, type Point} from '../geometry';
+import {ITEMS_PER_ROUND} from '../roundReducer';
+import {isStationary, resamplePath} from './fingerPath';
+
+/** Greatest distance between the finger path and a stroke that counts as on it. */
+export const TRACE_TOLERANCE = 28;
+const START_TOLERANCE = 40;
+const MIN_STROKE_COVERAGE = 0.8;
+const MIN_FINGER_PATH_COVERAGE = 0.75;
+/** A fixed count bounds the time to judge a finger path of any length. */
+const FINGER_SAMPLE_COUNT = 100;
+
+export type StrokeVerdict = 'passed' | 'failed' | 'ignored';
+
+/** Returns untraced letters in alphabet order, then traced ones in candidate order. */
+export function generateTraceRound(
+  candidates: readonly Letter[],
+  tracedLetterIndexes: ReadonlySet<number>,
+): Letter[] {
+  const [tracedLetters, untracedLetters] = partition(candidates, letter =>
+    tracedLetterIndexes.has(letter.index),
+  );
+  return [...sortBy(untracedLetters, ['index']), ...tracedLetters].slice(
+    0,
+    ITEMS_PER_ROUND,
+  );
+}
+
+export function isNearStrokeStart(
+  stroke: readonly Point[],
+  point: Point,
+): boolean {
+  'worklet';
+  return getDistance(stroke[0], point) <= START_TOLERANCE;
+}
+
+function isNearSegment(point: Point, start: Point, end: Point): boolean {
+  const segmentX = end.x - start.x;
+  const segmentY = end.y - start.y;
+  let offsetX = point.x - start.x;
+  let offsetY = point.y - start.y;
+  const projection = offsetX * segmentX + offsetY * segmentY;
+  if (projection > 0) {
+    const squaredLength = segmentX * segmentX + segmentY * segmentY;
+    const fraction =
+      projection < squaredLength ? projection / squaredLength : 1;
+    offsetX -= segmentX * fraction;
+    offsetY -= segmentY * fraction;
+  }
+  return (
+    offsetX * offsetX + offsetY * offsetY <= TRACE_TOLERANCE * TRACE_TOLERANCE
+  );
+}
+
+function isNearPath(point: Point, path: readonly Point[]): boolean {
+  for (let index = 1; index < path.length; index++) {
+    if (isNearSegment(point, path[index - 1], path[index])) {
+      return true;
+    }
+  }
+  return false;
+}
+
+/** Returns the fraction of samples within TRACE_TOLERANCE of a segment of path. */
+function getCoverage(
+  samples: readonly Point[],
+  path: readonly Point[],
+): number {
+  return (
+    samples.filter(sample => isNearPath(sample, path)).length / samples.length
+  );
+}
+
+/** Both paths are in screen points. A tap never fails, and passes a stroke as short as a dot. */
+export function judgeStroke(
+  stroke: readonly Point[],
+  fingerPath: readonly Point[],
+): StrokeVerdict {
+  const fingerSamples = resamplePath(fingerPath, FINGER_SAMPLE_COUNT);
+  if (
+    isNearStrokeStart(stroke, fingerPath[0]) &&
+    getCoverage(stroke, fingerSamples) >= MIN_STROKE_COVERAGE &&
+    getCoverage(fingerSamples, stroke) >= MIN_FINGER_PATH_COVERAGE
+  ) {
+    return 'passed';
+  }
+  return isStationary(fingerPath) ? 'ignored' : 'failed';
+}

@@ -1,0 +1,102 @@
+import {memo, useEffect, type ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import Animated, {
+  Easing,
+  Extrapolation,
+  interpolate,
+  ReduceMotion,
+  useAnimatedStyle,
+  useSharedValue,
+  withRepeat,
+  withTiming,
+  type SharedValue,
+} from 'react-native-reanimated';
+import {getRectStyle} from '../../../components/getRectStyle';
+import {IconBadge} from '../../../components/IconBadge';
+import {COLORS, TONES} from '../../../config/theme';
+import {getPathLength, resamplePath} from '../../../domain/games/fingerPath';
+import {getSquareAround} from '../../../domain/games/playAreaLayout';
+import type {Point} from '../../../domain/geometry';
+
+const STEP_MS = 130;
+/** How many arrows are lit at a time. */
+const TRAIL_LENGTH = 7;
+
+interface GuideArrowProps {
+  index: number;
+  /** The index of the arrow that is lighting up, as a continuous value. */
+  head: SharedValue<number>;
+  start: Point;
+  end: Point;
+  size: number;
+}
+
+function GuideArrow({
+  index,
+  head,
+  start,
+  end,
+  size,
+}: GuideArrowProps): ReactElement {
+  const rotate = `${Math.atan2(end.y - start.y, end.x - start.x)}rad`;
+  const animatedStyle = useAnimatedStyle(() => {
+    const scale = interpolate(
+      head.get() - index,
+      [0, 1, TRAIL_LENGTH - 1, TRAIL_LENGTH],
+      [0, 1, 0.6, 0],
+      Extrapolation.CLAMP,
+    );
+    return {transform: [{rotate}, {scale}]};
+  });
+  return (
+    <Animated.View
+      style={[getRectStyle(getSquareAround(end, size)), animatedStyle]}>
+      <IconBadge
+        icon="arrow-right-thick"
+        size={size}
+        backgroundColor={TONES.yellow.base}
+        color={COLORS.textOnTone}
+      />
+    </Animated.View>
+  );
+}
+
+interface TraceGuideProps {
+  stroke: readonly Point[];
+  arrowSize: number;
+}
+
+function TraceGuideView({stroke, arrowSize}: TraceGuideProps): ReactElement {
+  const arrowCount = Math.ceil(getPathLength(stroke) / arrowSize);
+  const points = resamplePath(stroke, arrowCount + 1);
+
+  const head = useSharedValue(1);
+  useEffect(() => {
+    const stepCount = arrowCount + TRAIL_LENGTH;
+    const timing = withTiming(stepCount, {
+      duration: stepCount * STEP_MS,
+      easing: Easing.linear,
+      reduceMotion: ReduceMotion.Never,
+    });
+    head.set(1);
+    head.set(withRepeat(timing, -1, false, undefined, ReduceMotion.Never));
+  }, [arrowCount, head]);
+
+  return (
+    <View testID="trace-guide" style={StyleSheet.absoluteFill}>
+      {points.slice(1).map((end, index) => (
+        <GuideArrow
+          key={index}
+          index={index}
+          head={head}
+          start={points[index]}
+          end={end}
+          size={arrowSize}
+        />
+      ))}
+    </View>
+  );
+}
+
+/** Arrows that run along a stroke in a loop. They instruct, so they ignore Reduce Motion. */
+export const TraceGuide = memo(TraceGuideView);

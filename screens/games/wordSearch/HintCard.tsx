@@ -1,0 +1,97 @@
+import {memo, useState, type ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {CardButton} from '../../../components/CardButton';
+import {CheckBadge} from '../../../components/CheckBadge';
+import {Picture} from '../../../components/Picture';
+import {THAANA_LINE_HEIGHT_EM} from '../../../components/thaanaMetrics';
+import {ThaanaText} from '../../../components/ThaanaText';
+import {EDGE_HEIGHT, RADII, type Tone} from '../../../config/theme';
+import {splitGraphemes} from '../../../content/orthography';
+import type {Word} from '../../../content/words';
+import {useSound} from '../../../contexts/SoundContext';
+import type {Rect} from '../../../domain/geometry';
+import {AnswerMotion} from '../drag/AnswerMotion';
+import {getCardTone} from '../drag/getCardTone';
+
+interface HintCardProps {
+  word: Word;
+  rect: Rect;
+  tone: Tone;
+  isFound: boolean;
+  /** True while the hand points out this word. */
+  isHinted: boolean;
+}
+
+function HintCardView({
+  word,
+  rect,
+  tone,
+  isFound,
+  isHinted,
+}: HintCardProps): ReactElement {
+  const sound = useSound();
+  const [wasPressed, setWasPressed] = useState(false);
+  const faceHeight = rect.height - EDGE_HEIGHT;
+  const captionHeight = faceHeight * 0.38;
+  const dotSize = Math.min(faceHeight, rect.width) * 0.085;
+
+  function revealWord(): void {
+    setWasPressed(true);
+    sound.speak([word.contentId]);
+  }
+
+  return (
+    <AnswerMotion rect={rect} isSolved={isFound}>
+      <CardButton
+        testID="word-search-hint"
+        label={word.english}
+        isSelected={isFound}
+        tone={getCardTone(tone, isFound)}
+        onPress={revealWord}
+        style={styles.card}
+        faceStyle={styles.face}>
+        <Picture
+          imageId={word.contentId}
+          size={Math.min(faceHeight * 0.55, rect.width * 0.8)}
+        />
+        <View style={[styles.caption, {height: captionHeight}]}>
+          {wasPressed || isFound || isHinted ? (
+            <ThaanaText
+              size={captionHeight / THAANA_LINE_HEIGHT_EM}
+              maxWidth={rect.width}>
+              {word.thaana}
+            </ThaanaText>
+          ) : (
+            <View style={[styles.dots, {gap: dotSize * 0.6}]}>
+              {splitGraphemes(word.thaana).map((_, index) => (
+                <View
+                  key={index}
+                  style={[
+                    styles.dot,
+                    {
+                      width: dotSize,
+                      height: dotSize,
+                      backgroundColor: tone.base,
+                    },
+                  ]}
+                />
+              ))}
+            </View>
+          )}
+        </View>
+        {isFound && <CheckBadge size={16 + faceHeight * 0.12} />}
+      </CardButton>
+    </AnswerMotion>
+  );
+}
+
+/** The picture of a hidden word, with one dot a cell until the word is shown. */
+export const HintCard = memo(HintCardView);
+
+const styles = StyleSheet.create({
+  card: {flex: 1},
+  face: {justifyContent: 'flex-end'},
+  caption: {alignSelf: 'stretch', justifyContent: 'center'},
+  dots: {flexDirection: 'row', justifyContent: 'center'},
+  dot: {borderRadius: RADII.round},
+});
