@@ -1,15 +1,26 @@
 import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {RADII, SHADOW, TONES} from '../config/theme';
+import type {Rect} from '../domain/geometry';
 import {useScreenMetrics, type ScreenMetrics} from './hooks/useScreenMetrics';
 import {RoundButton} from './RoundButton';
 
-export function getHeaderHeight({
+/** Returns the safe area that the header leaves free, with a margin around it. */
+export function getAreaBelowHeader({
+  width,
+  height,
   insets,
   gap,
   targetSize,
-}: ScreenMetrics): number {
-  return insets.top + targetSize + 2 * gap;
+}: ScreenMetrics): Rect {
+  const x = insets.left + gap;
+  const y = insets.top + targetSize + 3 * gap;
+  return {
+    x,
+    y,
+    width: width - x - insets.right - gap,
+    height: height - y - Math.max(insets.bottom, gap),
+  };
 }
 
 interface HeaderProps {

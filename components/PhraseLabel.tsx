@@ -1,3 +1,4 @@
+import {clamp} from 'es-toolkit/math';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {COLORS} from '../config/theme';
@@ -6,9 +7,12 @@ import {AppText} from './AppText';
 import {ThaanaText} from './ThaanaText';
 
 const MIN_CAPTION_SIZE = 10;
+const MAX_CAPTION_SIZE = 21;
 
 interface PhraseLabelProps {
   phraseId: PhraseId;
+  /** Replaces the phrase's English caption. */
+  caption?: string;
   /** Font size of the Dhivehi line. */
   size: number;
   maxWidth?: number;
@@ -19,24 +23,24 @@ interface PhraseLabelProps {
 /** A Dhivehi phrase above its small English caption. */
 export function PhraseLabel({
   phraseId,
+  caption = PHRASES[phraseId].english,
   size,
   maxWidth,
   color = COLORS.text,
   align = 'center',
 }: PhraseLabelProps): ReactElement {
-  const {thaana, english} = PHRASES[phraseId];
   return (
     <View style={styles.label}>
       <ThaanaText size={size} maxWidth={maxWidth} color={color} align={align}>
-        {thaana}
+        {PHRASES[phraseId].thaana}
       </ThaanaText>
       <AppText
         variant="label"
-        size={Math.max(MIN_CAPTION_SIZE, Math.round(size * 0.48))}
+        size={clamp(Math.round(size * 0.5), MIN_CAPTION_SIZE, MAX_CAPTION_SIZE)}
         color={color}
         align={align}
         style={{marginTop: size * -0.22}}>
-        {english}
+        {caption}
       </AppText>
     </View>
   );

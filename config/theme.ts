@@ -22,7 +22,7 @@ export const TONES = {
   sand: {base: '#FFF0CB', edge: '#E8CD93', tint: '#FFFBF0', text: '#7A4A28'},
 } as const satisfies Record<string, Tone>;
 
-const TONE_CYCLE: readonly Tone[] = [
+export const TONE_CYCLE: readonly Tone[] = [
   TONES.pink,
   TONES.orange,
   TONES.green,
@@ -65,6 +65,9 @@ export const RADII = {sm: 14, md: 20, lg: 26, xl: 30, round: 999} as const;
 
 /** Height of the bottom edge that a card sinks into when pressed. */
 export const EDGE_HEIGHT = 6;
+
+/** Scale of a pressed target that has no edge to sink into. */
+export const PRESSED_SCALE = 0.93;
 
 export const SHADOW = '0px 4px 10px rgba(45, 55, 72, 0.12)';
 

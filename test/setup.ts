@@ -1,3 +1,5 @@
+import {format} from 'node:util';
+import {installDevice} from './device';
 import './seedRandom';
 
 jest.mock('react-native-worklets', () =>
@@ -9,3 +11,24 @@ jest.mock(
 );
 
 require('react-native-reanimated').setUpTests();
+
+const START_TIME = new Date(2027, 0, 9, 10);
+
+let consoleMessages = [];
+
+beforeEach(() => {
+  jest.useFakeTimers({now: START_TIME, doNotFake: ['nextTick']});
+  installDevice();
+  consoleMessages = [];
+  for (const method of ['error', 'warn']) {
+    jest
+      .spyOn(console, method)
+      .mockImplementation((...args) => consoleMessages.push(format(...args)));
+  }
+});
+
+afterEach(() => {
+  if (consoleMessages.length > 0) {
+    throw new Error(`Unexpected console output: ${consoleMessages[0]}`);
+  }
+});

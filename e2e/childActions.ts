@@ -1,0 +1,40 @@
+import {PHRASES} from '../content/phrases';
+
+export function getButton(page, name) {
+  return page.getByRole('button', {name, exact: true});
+}
+
+export async function openHome(page, scenario = 'demo', childName = 'Aisha') {
+  await page.goto(`/?scenario=${scenario}`);
+  await getButton(page, childName).tap();
+  await getButton(page, 'Play').waitFor();
+}
+
+export async function openGame(page, gameId) {
+  await getButton(page, PHRASES[gameId].english).tap();
+  await page.getByTestId('board').waitFor();
+}
+
+export function getReward(page) {
+  return page.getByRole('dialog', {name: 'Reward'});
+}
+
+/** Waits until the board accepts input or the reward covers it. */
+export async function waitForUnlock(page) {
+  const unlockedBoard = page.locator(
+    '[data-testid=board]:not([aria-busy=true])',
+  );
+  await unlockedBoard.or(getReward(page)).first().waitFor();
+}
+
+export async function playToReward(page, driver) {
+  await waitForUnlock(page);
+  while (!(await getReward(page).isVisible())) {
+    await driver.answerCorrectly(page);
+    // Two frames let React render the input lock that the answer may have set.
+    await page.evaluate(
+      'new Promise(resolve => requestAnimationFrame(() => requestAnimationFrame(resolve)))',
+    );
+    await waitForUnlock(page);
+  }
+}

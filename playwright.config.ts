@@ -1,0 +1,26 @@
+import {defineConfig} from '@playwright/test';
+import {CHROMIUM_LAUNCH_OPTIONS} from './e2e/chromium';
+
+const baseURL = process.env.PREVIEW_URL ?? 'http://localhost:4173';
+
+export default defineConfig({
+  testDir: 'e2e',
+  testMatch: '*.spec.ts',
+  outputDir: 'output/playwright',
+  fullyParallel: true,
+  timeout: 180_000,
+  expect: {timeout: 15_000},
+  reporter: 'list',
+  use: {
+    baseURL,
+    viewport: {width: 1180, height: 820},
+    hasTouch: true,
+    launchOptions: CHROMIUM_LAUNCH_OPTIONS,
+  },
+  webServer: {
+    command: 'sirv dev/dist --port 4173 --quiet',
+    cwd: __dirname,
+    url: baseURL,
+    reuseExistingServer: true,
+  },
+});

@@ -1,0 +1,119 @@
+import {useIsFocused} from '@react-navigation/native';
+import {useEffect, type ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {getRectStyle} from '../../components/getRectStyle';
+import {useScreenMetrics} from '../../components/hooks/useScreenMetrics';
+import {Logo} from '../../components/Logo';
+import {PhraseLabel} from '../../components/PhraseLabel';
+import {Picture} from '../../components/Picture';
+import {RoundButton} from '../../components/RoundButton';
+import {Scene} from '../../components/scenery/Scene';
+import {getPhraseClipId} from '../../content/clips';
+import {useChildren} from '../../contexts/ChildrenContext';
+import {useProgress} from '../../contexts/ProgressContext';
+import {useMusic, useSound} from '../../contexts/SoundContext';
+import type {Child} from '../../domain/types';
+import type {ScreenProps} from '../routes';
+import {ChildList} from './picker/ChildList';
+import {EmptyPicker} from './picker/EmptyPicker';
+import {getPickerLayout} from './picker/getPickerLayout';
+
+export function ChildPickerScreen({
+  navigation,
+}: ScreenProps<'ChildPicker'>): ReactElement {
+  const {children, selectChild} = useChildren();
+  const {loadProgress} = useProgress();
+  const sound = useSound();
+  const metrics = useScreenMetrics();
+  const isFocused = useIsFocused();
+  const hasChildren = children.length > 0;
+
+  useMusic(isFocused);
+  useEffect(() => {
+    if (isFocused) {
+      sound.speak([
+        getPhraseClipId(hasChildren ? 'who-is-playing' : 'ask-grown-up'),
+      ]);
+      return sound.stopSpeech;
+    }
+  }, [hasChildren, isFocused, sound]);
+
+  async function openHome(child: Child): Promise<void> {
+    await loadProgress(child.id);
+    selectChild(child.id);
+    navigation.navigate('Home');
+  }
+
+  function openGate(): void {
+    navigation.navigate('Gate', {destination: 'ParentMenu'});
+  }
+
+  const {insets, gap, targetSize} = metrics;
+  const {
+    titleArea,
+    contentArea,
+    logoHeight,
+    questionSize,
+    groundHeight,
+    isTitleRow,
+  } = getPickerLayout(metrics, hasChildren);
+  const contentSize = {width: contentArea.width, height: contentArea.height};
+
+  return (
+    <View style={styles.screen}>
+      <Scene sceneId="lagoon" groundHeight={groundHeight} />
+      {groundHeight > 0 && (
+        <Picture
+          imageId="word-dolphin"
+          size={groundHeight * 0.82}
+          style={[
+            styles.mascot,
+            {left: insets.left + gap, bottom: groundHeight * 0.12},
+          ]}
+        />
+      )}
+      <View
+        style={[
+          styles.centered,
+          isTitleRow && styles.titleRow,
+          getRectStyle(titleArea),
+        ]}>
+        <Logo height={logoHeight} />
+        {hasChildren && (
+          <View style={{width: questionSize * 5}}>
+            <PhraseLabel phraseId="who-is-playing" size={questionSize} />
+          </View>
+        )}
+      </View>
+      <View style={[styles.centered, getRectStyle(contentArea)]}>
+        {hasChildren ? (
+          <ChildList
+            childList={children}
+            size={contentSize}
+            onSelect={openHome}
+          />
+        ) : (
+          <EmptyPicker size={contentSize} onOpenGate={openGate} />
+        )}
+      </View>
+      <RoundButton
+        label="Grown-ups"
+        icon="lock"
+        size={targetSize}
+        style={[
+          styles.lock,
+          {top: insets.top + gap, right: insets.right + gap},
+        ]}
+        onPress={openGate}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: {flex: 1},
+  centered: {alignItems: 'center', justifyContent: 'center'},
+  titleRow: {flexDirection: 'row'},
+  mascot: {position: 'absolute', transform: [{scaleX: -1}]},
+  lock: {position: 'absolute'},
+});

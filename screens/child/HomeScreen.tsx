@@ -1,0 +1,105 @@
+import {useIsFocused} from '@react-navigation/native';
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {CardButton} from '../../components/CardButton';
+import {formatCount} from '../../components/formatCount';
+import {getRectStyle} from '../../components/getRectStyle';
+import {getAreaBelowHeader} from '../../components/Header';
+import {useScreenMetrics} from '../../components/hooks/useScreenMetrics';
+import {useStableCallback} from '../../components/hooks/useStableCallback';
+import {Picture} from '../../components/Picture';
+import {Scene} from '../../components/scenery/Scene';
+import {StarCount} from '../../components/StarCount';
+import {useChildren} from '../../contexts/ChildrenContext';
+import {useProgress} from '../../contexts/ProgressContext';
+import {useMusic} from '../../contexts/SoundContext';
+import {splitRows} from '../../domain/boardLayout';
+import {createPlaylist} from '../../domain/playlist';
+import type {GameId} from '../../domain/types';
+import type {ScreenProps} from '../routes';
+import {ChildHeader} from './ChildHeader';
+import {GameGrid} from './home/GameGrid';
+import {MinutesLeft} from './home/MinutesLeft';
+import {PlayButton} from './home/PlayButton';
+
+/** Below this width the header has no room for Play, which moves under the tiles. */
+const MIN_WIDTH_WITH_FULL_HEADER = 540;
+
+export function HomeScreen({
+  navigation,
+}: ScreenProps<'Home'>): ReactElement | null {
+  const {activeChild} = useChildren();
+  const {progress} = useProgress();
+  const metrics = useScreenMetrics();
+  useMusic(useIsFocused());
+
+  const openGames = useStableCallback(
+    (gameId: GameId, nextGameIds?: GameId[]) => {
+      // A second tap during the transition must not change the game that opened.
+      if (navigation.isFocused()) {
+        navigation.navigate('Game', {gameId, nextGameIds});
+      }
+    },
+  );
+
+  function startPlaylist(): void {
+    const [gameId, ...nextGameIds] = createPlaylist(progress);
+    openGames(gameId, nextGameIds);
+  }
+
+  if (!activeChild) {
+    return null;
+  }
+
+  const {width, gap, targetSize} = metrics;
+  const isNarrow = width < MIN_WIDTH_WITH_FULL_HEADER;
+  const contentArea = getAreaBelowHeader(metrics);
+  const [narrowGridArea, playArea] = splitRows(contentArea, 0.885, gap);
+
+  return (
+    <View style={styles.screen}>
+      <Scene sceneId="lagoon" groundHeight={0} />
+      <ChildHeader
+        child={activeChild}
+        isNameVisible={!isNarrow || activeChild.dailyLimitMin === null}
+        onBack={() => navigation.popTo('ChildPicker')}>
+        <CardButton
+          label={`Stickers, ${formatCount(activeChild.stars, 'star')}`}
+          radius={targetSize / 2}
+          edgeHeight={4}
+          style={{height: targetSize}}
+          faceStyle={[
+            styles.stickerButton,
+            {gap: gap / 2, paddingHorizontal: gap},
+          ]}
+          onPress={() => navigation.navigate('StickerAlbum')}>
+          <StarCount count={activeChild.stars} size={targetSize * 0.37} />
+          {!isNarrow && (
+            <Picture imageId="word-island" size={targetSize * 0.6} />
+          )}
+        </CardButton>
+        <MinutesLeft height={targetSize * 0.82} />
+        {!isNarrow && (
+          <PlayButton height={targetSize} onPress={startPlaylist} />
+        )}
+      </ChildHeader>
+      <GameGrid
+        {...(isNarrow ? narrowGridArea : contentArea)}
+        gap={gap * 0.85}
+        onOpenGame={openGames}
+      />
+      {isNarrow && (
+        <PlayButton
+          height={playArea.height}
+          style={getRectStyle(playArea)}
+          onPress={startPlaylist}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: {flex: 1},
+  stickerButton: {flexDirection: 'row'},
+});

@@ -1,0 +1,34 @@
+import {useState, type ReactElement} from 'react';
+import type {ScreenProps} from '../routes';
+import {GameRound} from './GameRound';
+
+export function GameScreen({
+  navigation,
+  route,
+}: ScreenProps<'Game'>): ReactElement {
+  const {gameId, nextGameIds = []} = route.params;
+  const playlist = [gameId, ...nextGameIds];
+  const [playlistIndex, setPlaylistIndex] = useState(0);
+  const [roundIndex, setRoundIndex] = useState(0);
+
+  function startNextRound(): void {
+    setRoundIndex(roundIndex + 1);
+  }
+
+  function startNextGame(): void {
+    setPlaylistIndex(playlistIndex + 1);
+    startNextRound();
+  }
+
+  return (
+    <GameRound
+      key={roundIndex}
+      gameId={playlist[playlistIndex]}
+      // The second tap of a double tap on the reward would land on the new board.
+      startsLocked={roundIndex > 0}
+      onHome={() => navigation.popTo('Home')}
+      onPlayAgain={startNextRound}
+      onNext={playlistIndex < playlist.length - 1 ? startNextGame : undefined}
+    />
+  );
+}

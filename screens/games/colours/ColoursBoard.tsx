@@ -1,0 +1,24 @@
+import type {ReactElement} from 'react';
+import {BALLOON_ASPECT_RATIO} from '../../../components/Balloon';
+import {Picture} from '../../../components/Picture';
+import type {Word} from '../../../content/words';
+import type {ChoiceItem} from '../../../domain/games/multipleChoice';
+import type {BoardProps} from '../defineGame';
+import {PictureChoiceBoard} from '../multipleChoice/PictureChoiceBoard';
+import {BalloonChoice} from './BalloonChoice';
+
+export function ColoursBoard(
+  props: BoardProps<ChoiceItem<Word>>,
+): ReactElement {
+  return (
+    <PictureChoiceBoard
+      {...props}
+      choiceAspectRatio={BALLOON_ASPECT_RATIO}
+      renderChoice={faceProps => <BalloonChoice {...faceProps} />}
+      renderSolution={size => (
+        <Picture imageId={props.item.answer.contentId} size={size} />
+      )}
+      solvedEffect="pop"
+    />
+  );
+}

@@ -1,0 +1,107 @@
+import {union} from 'es-toolkit/array';
+import {range} from 'es-toolkit/math';
+import {useMemo, type ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {Card} from '../../../components/Card';
+import {getRectStyle} from '../../../components/getRectStyle';
+import {useLatestState} from '../../../components/hooks/useLatestState';
+import {useStableCallback} from '../../../components/hooks/useStableCallback';
+import {PopIn} from '../../../components/motion/PopIn';
+import {COLORS, EDGE_HEIGHT, RADII, TONES} from '../../../config/theme';
+import {useSound} from '../../../contexts/SoundContext';
+import {NUMBER_WORDS, type CountItem} from '../../../domain/games/count';
+import {insetRect, type Rect} from '../../../domain/geometry';
+import {layoutGrid} from '../../../domain/gridLayout';
+import {CountedPicture} from './CountedPicture';
+
+const STRIPE_COUNT = 6;
+
+interface CountingMatProps {
+  item: CountItem;
+  rect: Rect;
+  isSolved: boolean;
+  onActivity: () => void;
+}
+
+/** A beach towel with the pictures. A tap marks one and speaks the running count. */
+export function CountingMat({
+  item,
+  rect,
+  isSolved,
+  onActivity,
+}: CountingMatProps): ReactElement {
+  const sound = useSound();
+  const [tappedIndexes, setTappedIndexes, getTappedIndexes] = useLatestState<
+    number[]
+  >([]);
+  const markedIndexes = isSolved
+    ? union(tappedIndexes, range(item.count))
+    : tappedIndexes;
+
+  const {width, height} = rect;
+  const borderWidth = Math.min(width, height) * 0.04;
+  const cells = useMemo(() => {
+    const bounds = insetRect(
+      {x: 0, y: 0, width, height: height - EDGE_HEIGHT},
+      borderWidth * 1.5,
+    );
+    return layoutGrid(item.count, bounds, {
+      gap: 2,
+      maxCellHeight: height * 0.55,
+    });
+  }, [borderWidth, height, item.count, width]);
+
+  const markPicture = useStableCallback((index: number) => {
+    if (isSolved) {
+      return;
+    }
+    const indexes = union(getTappedIndexes(), [index]);
+    setTappedIndexes(indexes);
+    sound.speak([NUMBER_WORDS[indexes.indexOf(index)].contentId]);
+    onActivity();
+  });
+
+  return (
+    <PopIn style={getRectStyle(rect)}>
+      <Card
+        tone={TONES.coral}
+        radius={RADII.xl}
+        style={StyleSheet.absoluteFill}
+        faceStyle={styles.towel}>
+        {range(STRIPE_COUNT).map(index => (
+          <View key={index} style={styles.stripe} />
+        ))}
+        <View style={[styles.center, {inset: borderWidth}]} />
+      </Card>
+      {cells.map((cell, index) => (
+        <CountedPicture
+          key={index}
+          word={item.picturedWord}
+          index={index}
+          rect={cell}
+          ordinal={markedIndexes.indexOf(index) + 1}
+          isSolved={isSolved}
+          onPress={markPicture}
+        />
+      ))}
+    </PopIn>
+  );
+}
+
+const styles = StyleSheet.create({
+  towel: {
+    flexDirection: 'row',
+    justifyContent: 'space-evenly',
+    overflow: 'hidden',
+  },
+  stripe: {
+    alignSelf: 'stretch',
+    width: '7%',
+    backgroundColor: TONES.coral.tint,
+  },
+  center: {
+    position: 'absolute',
+    borderRadius: RADII.md,
+    backgroundColor: COLORS.card,
+  },
+});

@@ -1,0 +1,89 @@
+import {useState, type ReactElement, type ReactNode} from 'react';
+import type {EffectClipId} from '../../../content/clips';
+import type {Letter} from '../../../content/letters';
+import type {Word} from '../../../content/words';
+import {useSound} from '../../../contexts/SoundContext';
+import type {ChoiceItem} from '../../../domain/games/multipleChoice';
+import type {Rect} from '../../../domain/geometry';
+import type {BoardProps} from '../defineGame';
+import {getTapPath, HintHand} from '../HintHand';
+import {ChoiceTarget, type ChoiceOutcome} from './ChoiceTarget';
+
+export interface ChoiceFaceProps<Choice> {
+  choice: Choice;
+  rect: Rect;
+  isPressed: boolean;
+  /** True for the answer once the child has tapped it. */
+  isSelected: boolean;
+}
+
+interface ChoiceBoardProps<Choice> extends BoardProps<ChoiceItem<Choice>> {
+  choiceRects: Rect[];
+  renderPrompt: (isSolved: boolean) => ReactNode;
+  renderChoice: (props: ChoiceFaceProps<Choice>) => ReactNode;
+  /** Spoken after the right answer. By default, the answer itself. */
+  solvedClipIds?: string[];
+  solvedEffect?: EffectClipId;
+}
+
+/** The rules of every multiple-choice game; the game supplies the look. */
+export function ChoiceBoard<Choice extends Letter | Word>({
+  item: {answer, choices},
+  isHintVisible,
+  onAnswer,
+  onItemComplete,
+  choiceRects,
+  renderPrompt,
+  renderChoice,
+  solvedClipIds = [answer.contentId],
+  solvedEffect,
+}: ChoiceBoardProps<Choice>): ReactElement {
+  const sound = useSound();
+  const [isSolved, setIsSolved] = useState(false);
+
+  function selectChoice(choice: Choice): ChoiceOutcome {
+    const isCorrect = choice === answer;
+    if (
+      !onAnswer({
+        contentId: answer.contentId,
+        choiceId: choice.contentId,
+        isCorrect,
+      })
+    ) {
+      return 'ignored';
+    }
+    if (!isCorrect) {
+      return 'wrong';
+    }
+    onItemComplete();
+    setIsSolved(true);
+    sound.speak(solvedClipIds);
+    if (solvedEffect) {
+      sound.playEffect(solvedEffect);
+    }
+    return 'correct';
+  }
+
+  return (
+    <>
+      {renderPrompt(isSolved)}
+      {choices.map((choice, index) => {
+        const rect = choiceRects[index];
+        const isSelected = isSolved && choice === answer;
+        return (
+          <ChoiceTarget
+            key={choice.contentId}
+            label={'glyph' in choice ? choice.nameLatin : choice.thaana}
+            rect={rect}
+            isSelected={isSelected}
+            onSelect={() => selectChoice(choice)}>
+            {isPressed => renderChoice({choice, rect, isPressed, isSelected})}
+          </ChoiceTarget>
+        );
+      })}
+      {isHintVisible && (
+        <HintHand path={getTapPath(choiceRects[choices.indexOf(answer)])} />
+      )}
+    </>
+  );
+}

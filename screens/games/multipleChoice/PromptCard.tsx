@@ -1,0 +1,36 @@
+import type {ReactElement, ReactNode} from 'react';
+import {StyleSheet} from 'react-native';
+import {CardButton} from '../../../components/CardButton';
+import {getRectStyle} from '../../../components/getRectStyle';
+import {PopIn} from '../../../components/motion/PopIn';
+import {RADII} from '../../../config/theme';
+import type {Word} from '../../../content/words';
+import {useSound} from '../../../contexts/SoundContext';
+import type {Rect} from '../../../domain/geometry';
+
+interface PromptCardProps {
+  word: Word;
+  rect: Rect;
+  children: ReactNode;
+}
+
+/** The card that holds the question. A tap speaks its word. */
+export function PromptCard({
+  word,
+  rect,
+  children,
+}: PromptCardProps): ReactElement {
+  const sound = useSound();
+  return (
+    <PopIn style={getRectStyle(rect)}>
+      <CardButton
+        testID="prompt"
+        label={word.english}
+        radius={RADII.xl}
+        style={StyleSheet.absoluteFill}
+        onPress={() => sound.speak([word.contentId])}>
+        {children}
+      </CardButton>
+    </PopIn>
+  );
+}

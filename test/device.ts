@@ -1,0 +1,70 @@
+import {act, fireEvent, screen} from '@testing-library/react-native';
+import {AppState, BackHandler, Dimensions} from 'react-native';
+
+export const TABLET_SIZE = {width: 1180, height: 820};
+export const PHONE_SIZE = {width: 390, height: 844};
+
+/** React renders between steps, so that a timer can start the next one. */
+const TIME_STEP_MS = 100;
+
+const appStateListeners = new Set();
+const backListeners = new Set();
+
+function addListener(listeners, listener) {
+  listeners.add(listener);
+  return {remove: () => listeners.delete(listener)};
+}
+
+export function setWindowSize(size) {
+  const metrics = {scale: 2, fontScale: 1, ...size};
+  Dimensions.set({window: metrics, screen: metrics});
+}
+
+/** Simulates a tablet with the app in the foreground. */
+export function installDevice() {
+  AppState.currentState = 'active';
+  AppState.addEventListener = (_type, listener) =>
+    addListener(appStateListeners, listener);
+  BackHandler.addEventListener = (_type, listener) =>
+    addListener(backListeners, listener);
+  setWindowSize(TABLET_SIZE);
+}
+
+export async function advanceTime(durationMs) {
+  let remainingMs = durationMs;
+  do {
+    const stepMs = Math.min(TIME_STEP_MS, remainingMs);
+    await act(() => jest.advanceTimersByTimeAsync(stepMs));
+    remainingMs -= stepMs;
+  } while (remainingMs > 0);
+}
+
+export async function pressElement(element) {
+  await act(async () => {
+    fireEvent.press(element);
+  });
+  await advanceTime(0);
+}
+
+export function pressButton(name) {
+  return pressElement(screen.getByRole('button', {name}));
+}
+
+export async function setAppState(state) {
+  AppState.currentState = state;
+  await act(async () =>
+    [...appStateListeners].forEach(listener => listener(state)),
+  );
+  await advanceTime(0);
+}
+
+export async function pressAndroidBack() {
+  await act(async () => {
+    [...backListeners].reverse().some(listener => listener());
+  });
+  await advanceTime(0);
+}
+
+export async function resizeWindow(size) {
+  await act(async () => setWindowSize(size));
+}
