@@ -12,48 +12,52 @@ describe.each([
   {width: 1180, height: 820, groundHeight: 110},
   {width: 820, height: 1180, groundHeight: 200},
   {width: 390, height: 844, groundHeight: 100},
+  {width: 390, height: 844, groundHeight: 200},
   {width: 844, height: 390, groundHeight: 48},
   {width: 320, height: 568, groundHeight: 70},
-])('at $width x $height', ({groundHeight, ...screen}) => {
-  const layouts = scenes.map(scene =>
-    layOutGroundSprites(scene.groundSprites, screen, groundHeight),
-  );
+])(
+  '$width x $height with a strip of $groundHeight',
+  ({groundHeight, ...screen}) => {
+    const layouts = scenes.map(scene =>
+      layOutGroundSprites(scene.groundSprites, screen, groundHeight),
+    );
 
-  test('every scene shows a sprite', () => {
-    expect(layouts).not.toContainEqual([]);
-  });
+    test('every scene shows a sprite', () => {
+      expect(layouts).not.toContainEqual([]);
+    });
 
-  test('sprites stay inside the ground strip', () => {
-    const overflowing = layouts
-      .flat()
-      .filter(
-        ({x, y, width, height}) =>
-          y < screen.height - groundHeight ||
-          y + height > screen.height ||
-          x + width > screen.width,
-      );
+    test('sprites stay inside the ground strip', () => {
+      const overflowing = layouts
+        .flat()
+        .filter(
+          ({x, y, width, height}) =>
+            y < screen.height - groundHeight ||
+            y + height > screen.height ||
+            x + width > screen.width,
+        );
 
-    expect(overflowing).toEqual([]);
-  });
+      expect(overflowing).toEqual([]);
+    });
 
-  test("sprites leave the mascot's square free", () => {
-    expect(layouts.flat().filter(({x}) => x < groundHeight)).toEqual([]);
-  });
+    test("sprites leave the mascot's square free", () => {
+      expect(layouts.flat().filter(({x}) => x < groundHeight)).toEqual([]);
+    });
 
-  // NaN in path data crashes react-native-svg on Android.
-  test.each([0, groundHeight])(
-    'band paths are finite with a groundHeight of %d',
-    height => {
-      const paths = scenes.flatMap(scene =>
-        scene.bands.map((band, index) =>
-          createBandPath(band, index, screen, height),
-        ),
-      );
+    // NaN in path data crashes react-native-svg on Android.
+    test.each([0, groundHeight])(
+      'band paths are finite with a groundHeight of %d',
+      height => {
+        const paths = scenes.flatMap(scene =>
+          scene.bands.map((band, index) =>
+            createBandPath(band, index, screen, height),
+          ),
+        );
 
-      expect(paths.join()).not.toMatch(/NaN|Infinity/);
-    },
-  );
-});
+        expect(paths.join()).not.toMatch(/NaN|Infinity/);
+      },
+    );
+  },
+);
 
 test('a ground strip under 48 pt holds no sprites', () => {
   expect(
@@ -67,13 +71,19 @@ test('a ground strip under 48 pt holds no sprites', () => {
 
 test('the top bar of a portrait phone holds no sky pictures', () => {
   expect(
-    layOutSkyImages(SCENES.lagoon.skyImageIds, {
+    layOutSkyImages(SCENES.lagoon, {
       x: 0,
       y: 10,
       width: 390,
       height: 48,
     }),
   ).toEqual([]);
+});
+
+test('the night scene keeps its moon on a portrait phone', () => {
+  expect(
+    layOutSkyImages(SCENES.night, {x: 0, y: 10, width: 390, height: 48}),
+  ).toHaveLength(1);
 });
 
 test('every picture of a scene is bundled', () => {

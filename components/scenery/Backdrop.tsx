@@ -1,7 +1,7 @@
 import {useId, type ReactElement} from 'react';
 import Svg, {Defs, LinearGradient, Path, Rect, Stop} from 'react-native-svg';
 import type {Size} from '../../domain/geometry';
-import {createBandPath, createLightRaysPath} from './paths';
+import {createBandPath, createLightRaysPath, createStarsPath} from './paths';
 import type {SceneDefinition} from './types';
 
 const LIGHT_RAY_COLOR = '#FFFFFF';
@@ -22,7 +22,7 @@ export function Backdrop({
   // Several screens stay mounted, so gradient ids are unique per instance.
   const backgroundId = useId();
   const lightRayId = useId();
-  const {backgroundColors, lightRayOpacity = 0, bands} = scene;
+  const {backgroundColors, lightRayOpacity = 0, starColor, bands} = scene;
 
   return (
     <Svg width={screen.width} height={screen.height}>
@@ -53,6 +53,7 @@ export function Backdrop({
       {lightRayOpacity > 0 && (
         <Path d={createLightRaysPath(screen)} fill={`url(#${lightRayId})`} />
       )}
+      {starColor && <Path d={createStarsPath(screen)} fill={starColor} />}
       {bands.map((band, index) => (
         <Path
           key={index}

@@ -27,7 +27,7 @@ function SceneView({sceneId, groundHeight}: SceneProps): ReactElement {
     height: screen.targetSize,
   };
   const images = [
-    ...layOutSkyImages(scene.skyImageIds ?? [], topBar),
+    ...layOutSkyImages(scene, topBar),
     ...layOutGroundSprites(scene.groundSprites, screen, groundHeight),
   ];
 

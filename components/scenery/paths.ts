@@ -14,6 +14,9 @@ const WAVE_SHAPES = {
 const SCALLOP_WIDTHS = [1.5, 0.9, 1.2, 1.9, 0.8];
 const MASCOT_SLOPE = {start: 0.6, end: 1.8};
 
+const STAR_PITCH = 16;
+const GOLDEN_RATIO = 1.618;
+
 function getLevelY(level: number, height: number, stripHeight: number): number {
   return level <= 1
     ? height - level * stripHeight
@@ -118,6 +121,21 @@ export function createLightRaysPath({width, height}: Size): string {
       const bottomX = topX * 1.3 - width * 0.12;
       const topWidth = pitch * (index % 2 === 0 ? 0.32 : 0.18);
       return `M${topX} 0h${topWidth}L${bottomX + topWidth * 2.4} ${height}H${bottomX}Z`;
+    })
+    .join('');
+}
+
+/** Stars in an arch, which leaves the middle of the screen clear for text. */
+export function createStarsPath({width, height}: Size): string {
+  const starCount = Math.round(width / STAR_PITCH);
+  return range(starCount)
+    .map(index => {
+      const position = (index + 0.5) / starCount;
+      const maxY = height * (0.06 + 0.42 * Math.abs(2 * position - 1) ** 3);
+      // Multiples of the golden ratio scatter evenly without random numbers.
+      const y = ((index * GOLDEN_RATIO) % 1) * maxY;
+      const radius = 0.8 + (index % 4) * 0.45;
+      return `M${position * width} ${y}a${radius} ${radius} 0 1 0 0 ${2 * radius}a${radius} ${radius} 0 1 0 0 ${-2 * radius}`;
     })
     .join('');
 }

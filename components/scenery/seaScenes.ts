@@ -83,6 +83,8 @@ export const SEA_SCENES = {
       {edge: 'ripple', level: 0.24, color: '#284C91'},
     ],
     groundSprites: [SPRITES.nightIsland, SPRITES.nightDhoni],
-    skyImageIds: ['art-stars', 'art-moon-and-stars'],
+    skyImageIds: ['art-moon-and-stars'],
+    hasOpenSky: true,
+    starColor: '#DCE4FF',
   },
 } satisfies Record<string, SceneDefinition>;

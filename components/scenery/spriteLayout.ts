@@ -1,38 +1,42 @@
 import {sum} from 'es-toolkit';
 import type {Rect, Size} from '../../domain/geometry';
-import type {Sprite} from './types';
+import type {SceneDefinition, Sprite} from './types';
 
 /** A lower ground strip holds no sprites. */
 export const MIN_GROUND_HEIGHT = 48;
 
+/** Sprites stop growing with a strip that is too narrow to hold them. */
+const MIN_STRIP_ASPECT_RATIO = 4.2;
+
 // Multiples of the height of the ground strip.
-const MASCOT_CLEARANCE = 1.4;
+const MASCOT_MARGIN = 0.4;
 const MIN_SPRITE_GAP = 0.14;
 
 /** On a narrower screen the controls fill the top bar. */
 const MIN_SKY_WIDTH = 700;
+const OPEN_SKY_SCALE = 1.5;
 const SKY_ASPECT_RATIO = 1.8;
 /** Centers of the two gaps in the top bar, as fractions of its width. */
 const SKY_CENTERS = [0.185, 0.815];
 
-export interface PlacedImage extends Rect {
+interface PlacedImage extends Rect {
   imageId: string;
 }
 
-function getSpriteWidth(sprite: Sprite, groundHeight: number): number {
-  return sprite.aspectRatio * sprite.scale * groundHeight;
+function getSpriteWidth(sprite: Sprite, stripHeight: number): number {
+  return sprite.aspectRatio * sprite.scale * stripHeight;
 }
 
 function selectFittingSprites(
   sprites: readonly Sprite[],
   availableWidth: number,
-  groundHeight: number,
+  stripHeight: number,
 ): Sprite[] {
   const selected: Sprite[] = [];
   let remainingWidth = availableWidth;
   for (const sprite of sprites) {
     const slotWidth =
-      getSpriteWidth(sprite, groundHeight) + MIN_SPRITE_GAP * groundHeight;
+      getSpriteWidth(sprite, stripHeight) + MIN_SPRITE_GAP * stripHeight;
     if (slotWidth <= remainingWidth) {
       selected.push(sprite);
       remainingWidth -= slotWidth;
@@ -50,32 +54,38 @@ export function layOutGroundSprites(
   if (groundHeight < MIN_GROUND_HEIGHT) {
     return [];
   }
-  const availableWidth = screen.width - MASCOT_CLEARANCE * groundHeight;
-  const selected = selectFittingSprites(sprites, availableWidth, groundHeight);
-  const widths = selected.map(sprite => getSpriteWidth(sprite, groundHeight));
+  const stripHeight = Math.min(
+    groundHeight,
+    screen.width / MIN_STRIP_ASPECT_RATIO,
+  );
+  const availableWidth =
+    screen.width - groundHeight - MASCOT_MARGIN * stripHeight;
+  const selected = selectFittingSprites(sprites, availableWidth, stripHeight);
+  const widths = selected.map(sprite => getSpriteWidth(sprite, stripHeight));
   const gap = (availableWidth - sum(widths)) / selected.length;
   return selected.map((sprite, index) => ({
     imageId: sprite.imageId,
     x: screen.width - sum(widths.slice(0, index + 1)) - (index + 0.5) * gap,
-    y: screen.height - (sprite.elevation + sprite.scale) * groundHeight,
+    y: screen.height - (sprite.elevation + sprite.scale) * stripHeight,
     width: widths[index],
-    height: sprite.scale * groundHeight,
+    height: sprite.scale * stripHeight,
   }));
 }
 
 export function layOutSkyImages(
-  imageIds: readonly string[],
+  {skyImageIds = [], hasOpenSky}: SceneDefinition,
   topBar: Rect,
 ): PlacedImage[] {
-  if (topBar.width < MIN_SKY_WIDTH) {
+  if (!hasOpenSky && topBar.width < MIN_SKY_WIDTH) {
     return [];
   }
-  const width = topBar.height * SKY_ASPECT_RATIO;
-  return imageIds.map((imageId, index) => ({
+  const height = topBar.height * (hasOpenSky ? OPEN_SKY_SCALE : 1);
+  const width = height * SKY_ASPECT_RATIO;
+  return skyImageIds.map((imageId, index) => ({
     imageId,
     x: topBar.x + SKY_CENTERS[index] * topBar.width - width / 2,
     y: topBar.y,
     width,
-    height: topBar.height,
+    height,
   }));
 }

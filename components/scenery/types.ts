@@ -26,10 +26,13 @@ export interface SceneDefinition {
   /** Gradient stops from top to bottom. */
   backgroundColors: readonly string[];
   lightRayOpacity?: number;
+  starColor?: string;
   /** From back to front. */
   bands: readonly Band[];
   /** From right to left. A narrow screen omits the later sprites. */
   groundSprites: readonly Sprite[];
   /** Pictures for the left and the right gap of the top bar. */
-  skyImageIds?: readonly [string, string];
+  skyImageIds?: readonly string[];
+  /** The screen has no top bar, so sky pictures fit at every width. */
+  hasOpenSky?: boolean;
 }
