@@ -5,20 +5,31 @@ export const TAP_RADIUS = 16;
 export const MAX_PATH_POINT_COUNT = 500;
 const MIN_POINT_SPACING = 3;
 
-/** Returns path extended to point. A full path first drops every second point. */
+/**
+ * Thins a path that is over the point limit to half of the limit and keeps both
+ * ends. This bounds the time to draw or judge a long scribble.
+ */
+export function limitPointCount(path: readonly Point[]): readonly Point[] {
+  'worklet';
+  if (path.length <= MAX_PATH_POINT_COUNT) {
+    return path;
+  }
+  const pointCount = MAX_PATH_POINT_COUNT / 2;
+  const stride = (path.length - 1) / (pointCount - 1);
+  return Array.from(
+    {length: pointCount},
+    (_, index) => path[Math.round(index * stride)],
+  );
+}
+
 export function extendPath(
   path: readonly Point[],
   point: Point,
 ): readonly Point[] {
   'worklet';
-  if (getDistance(path[path.length - 1], point) < MIN_POINT_SPACING) {
-    return path;
-  }
-  const keptPoints =
-    path.length < MAX_PATH_POINT_COUNT
-      ? path
-      : path.filter((_, index) => index % 2 === 0);
-  return [...keptPoints, point];
+  return getDistance(path[path.length - 1], point) < MIN_POINT_SPACING
+    ? path
+    : limitPointCount([...path, point]);
 }
 
 export function isStationary(path: readonly Point[]): boolean {

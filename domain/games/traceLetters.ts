@@ -2,14 +2,13 @@ import {partition, sortBy} from 'es-toolkit/array';
 import type {Letter} from '../../content/letters';
 import {getDistance, type Point} from '../geometry';
 import {ITEMS_PER_ROUND} from '../roundReducer';
-import {isStationary, resamplePath} from './fingerPath';
+import {isStationary, limitPointCount, resamplePath} from './fingerPath';
 
 /** Greatest distance between the finger path and a stroke that counts as on it. */
 export const TRACE_TOLERANCE = 28;
 const START_TOLERANCE = 40;
 const MIN_STROKE_COVERAGE = 0.8;
 const MIN_FINGER_PATH_COVERAGE = 0.75;
-/** A fixed count bounds the time to judge a finger path of any length. */
 const FINGER_SAMPLE_COUNT = 100;
 
 export type StrokeVerdict = 'passed' | 'failed' | 'ignored';
@@ -54,13 +53,20 @@ function isNearSegment(point: Point, start: Point, end: Point): boolean {
   );
 }
 
-function isNearPath(point: Point, path: readonly Point[]): boolean {
-  for (let index = 1; index < path.length; index++) {
-    if (isNearSegment(point, path[index - 1], path[index])) {
-      return true;
+/** Returns the index of a segment of path near point, or -1. The search wraps around from firstIndex. */
+function findNearSegment(
+  point: Point,
+  path: readonly Point[],
+  firstIndex: number,
+): number {
+  const segmentCount = path.length - 1;
+  for (let offset = 0; offset < segmentCount; offset++) {
+    const index = (firstIndex + offset) % segmentCount;
+    if (isNearSegment(point, path[index], path[index + 1])) {
+      return index;
     }
   }
-  return false;
+  return -1;
 }
 
 /** Returns the fraction of samples within TRACE_TOLERANCE of a segment of path. */
@@ -68,9 +74,17 @@ function getCoverage(
   samples: readonly Point[],
   path: readonly Point[],
 ): number {
-  return (
-    samples.filter(sample => isNearPath(sample, path)).length / samples.length
-  );
+  let coveredCount = 0;
+  // Consecutive samples are usually near the same segment or the next one.
+  let lastSegmentIndex = 0;
+  for (const sample of samples) {
+    const segmentIndex = findNearSegment(sample, path, lastSegmentIndex);
+    if (segmentIndex !== -1) {
+      coveredCount += 1;
+      lastSegmentIndex = segmentIndex;
+    }
+  }
+  return coveredCount / samples.length;
 }
 
 /** Both paths are in screen points. A tap never fails, and passes a stroke as short as a dot. */
@@ -78,7 +92,10 @@ export function judgeStroke(
   stroke: readonly Point[],
   fingerPath: readonly Point[],
 ): StrokeVerdict {
-  const fingerSamples = resamplePath(fingerPath, FINGER_SAMPLE_COUNT);
+  const fingerSamples = resamplePath(
+    limitPointCount(fingerPath),
+    FINGER_SAMPLE_COUNT,
+  );
   if (
     isNearStrokeStart(stroke, fingerPath[0]) &&
     getCoverage(stroke, fingerSamples) >= MIN_STROKE_COVERAGE &&

@@ -1,0 +1,151 @@
+import {sortBy} from 'es-toolkit/array';
+import fc from 'fast-check';
+import {getWordsInCategory, PICTURE_CONFLICTS} from '../../../content/words';
+import {generateMatchUpRound} from '../../../domain/games/matchUp';
+import {
+  findPairAt,
+  layoutMatchUpBoard,
+} from '../../../domain/games/matchUpLayout';
+import {getCenter} from '../../../domain/geometry';
+import {areConfusable} from '../../../domain/wordSelection';
+
+const POOL = getWordsInCategory('object');
+const FULL_POOLS = fc.shuffledSubarray(POOL, {minLength: POOL.length});
+const CONFLICTING_POOLS = fc.shuffledSubarray(
+  POOL.filter(word => PICTURE_CONFLICTS.slice(0, 4).flat().includes(word.id)),
+);
+
+function checkRounds(pools, checkItems) {
+  fc.assert(
+    fc.property(
+      pools,
+      fc.constantFrom('easy', 'hard'),
+      (candidates, difficulty) => {
+        checkItems(generateMatchUpRound(candidates, difficulty), candidates);
+      },
+    ),
+  );
+}
+
+function listWords(items) {
+  return items.flatMap(item => item.pictureColumn);
+}
+
+describe('generateMatchUpRound', () => {
+  test('returns 5 boards of 4 pairs', () => {
+    checkRounds(FULL_POOLS, items => {
+      expect(items.map(item => item.pictureColumn.length)).toEqual([
+        4, 4, 4, 4, 4,
+      ]);
+    });
+  });
+
+  test('gives each picture exactly one word', () => {
+    checkRounds(FULL_POOLS, items => {
+      for (const {pictureColumn, wordColumn} of items) {
+        expect(sortBy(wordColumn, ['id'])).toEqual(
+          sortBy(pictureColumn, ['id']),
+        );
+      }
+    });
+  });
+
+  test('never lists the words in the order of the pictures', () => {
+    checkRounds(FULL_POOLS, items => {
+      for (const {pictureColumn, wordColumn} of items) {
+        expect(wordColumn).not.toEqual(pictureColumn);
+      }
+    });
+  });
+
+  test('repeats no word in a round', () => {
+    checkRounds(FULL_POOLS, items => {
+      expect(new Set(listWords(items)).size).toBe(20);
+    });
+  });
+
+  test('keeps confusable words on different boards', () => {
+    checkRounds(CONFLICTING_POOLS, items => {
+      for (const {pictureColumn} of items) {
+        for (const word of pictureColumn) {
+          expect(
+            pictureColumn.filter(other => areConfusable(word, other)),
+          ).toEqual([word]);
+        }
+      }
+    });
+  });
+
+  test('uses each word of a small pool once', () => {
+    checkRounds(
+      fc.shuffledSubarray(POOL, {maxLength: 5}),
+      (items, candidates) => {
+        expect(listWords(items)).toHaveLength(candidates.length);
+      },
+    );
+  });
+
+  test.each([
+    ['easy', false],
+    ['hard', true],
+  ])(
+    'when %s, offers words of over 2 syllables: %s',
+    (difficulty, expected) => {
+      const longestFirst = sortBy(POOL, [word => -word.syllables.length]);
+
+      const words = listWords(generateMatchUpRound(longestFirst, difficulty));
+
+      expect(words.some(word => word.syllables.length > 2)).toBe(expected);
+    },
+  );
+});
+
+describe.each([
+  ['small phone', {width: 300, height: 492}, 10, 48],
+  ['small landscape phone', {width: 442, height: 268}, 10, 48],
+  ['landscape tablet', {width: 1140, height: 613}, 20, 64],
+  ['portrait tablet', {width: 780, height: 928}, 20, 64],
+])('the layout on a %s', (_, boardSize, gap, minTargetSize) => {
+  function layoutPairs() {
+    const [item] = generateMatchUpRound(POOL, 'easy');
+    return layoutMatchUpBoard(item, boardSize, gap).pairs;
+  }
+
+  test('has pictures on the left and words on the right', () => {
+    for (const {pictureSlot, wordSlot} of layoutPairs()) {
+      expect(pictureSlot.card.x + pictureSlot.card.width).toBeLessThan(
+        wordSlot.card.x,
+      );
+    }
+  });
+
+  test('has cards that are large enough to touch', () => {
+    const sides = layoutPairs()
+      .flatMap(pair => [pair.pictureSlot.card, pair.wordSlot.card])
+      .flatMap(card => [card.width, card.height]);
+
+    expect(Math.min(...sides)).toBeGreaterThanOrEqual(minTargetSize);
+  });
+
+  test('accepts a drop on the center or the knob of a word', () => {
+    const pairs = layoutPairs();
+
+    for (const pair of pairs) {
+      expect(findPairAt(pairs, 'wordSlot', getCenter(pair.wordSlot.card))).toBe(
+        pair,
+      );
+      expect(findPairAt(pairs, 'wordSlot', pair.wordSlot.knob)).toBe(pair);
+    }
+  });
+
+  test('rejects a drop halfway between the columns', () => {
+    const pairs = layoutPairs();
+    const [{pictureSlot, wordSlot}] = pairs;
+    const point = {
+      x: (pictureSlot.knob.x + wordSlot.knob.x) / 2,
+      y: wordSlot.knob.y,
+    };
+
+    expect(findPairAt(pairs, 'wordSlot', point)).toBeUndefined();
+  });
+});
