@@ -10,6 +10,7 @@ import {
 import {ChildPickerScreen} from './child/ChildPickerScreen';
 import {HomeScreen} from './child/HomeScreen';
 import {LastMinuteCue} from './child/LastMinuteCue';
+import {StickerAlbumScreen} from './child/StickerAlbumScreen';
 import {TimeUpScreen} from './child/TimeUpScreen';
 import {GameScreen} from './games/GameScreen';
 import {AboutScreen} from './parent/AboutScreen';
@@ -79,6 +80,10 @@ export function AppNavigator(): ReactElement {
             {!isTimeUp && (
               <>
                 <Stack.Screen name="Game" component={GameScreen} />
+                <Stack.Screen
+                  name="StickerAlbum"
+                  component={StickerAlbumScreen}
+                />
               </>
             )}
           </Stack.Group>
