@@ -69,22 +69,27 @@ function findNearSegment(
   return -1;
 }
 
-/** Returns the fraction of samples within TRACE_TOLERANCE of a segment of path. */
-function getCoverage(
+/** Returns true when at least minFraction of samples lie within TRACE_TOLERANCE of path. */
+function hasCoverage(
   samples: readonly Point[],
   path: readonly Point[],
-): number {
-  let coveredCount = 0;
+  minFraction: number,
+): boolean {
+  let missCount = 0;
   // Consecutive samples are usually near the same segment or the next one.
   let lastSegmentIndex = 0;
   for (const sample of samples) {
     const segmentIndex = findNearSegment(sample, path, lastSegmentIndex);
-    if (segmentIndex !== -1) {
-      coveredCount += 1;
+    if (segmentIndex === -1) {
+      missCount += 1;
+    } else {
       lastSegmentIndex = segmentIndex;
     }
+    if ((samples.length - missCount) / samples.length < minFraction) {
+      return false;
+    }
   }
-  return coveredCount / samples.length;
+  return true;
 }
 
 /** Both paths are in screen points. A tap never fails, and passes a stroke as short as a dot. */
@@ -98,8 +103,8 @@ export function judgeStroke(
   );
   if (
     isNearStrokeStart(stroke, fingerPath[0]) &&
-    getCoverage(stroke, fingerSamples) >= MIN_STROKE_COVERAGE &&
-    getCoverage(fingerSamples, stroke) >= MIN_FINGER_PATH_COVERAGE
+    hasCoverage(fingerSamples, stroke, MIN_FINGER_PATH_COVERAGE) &&
+    hasCoverage(stroke, fingerSamples, MIN_STROKE_COVERAGE)
   ) {
     return 'passed';
   }
