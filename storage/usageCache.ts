@@ -1,9 +1,10 @@
+import {noop} from 'es-toolkit/function';
 import {round} from 'es-toolkit/math';
 import {splitAtMidnight, type UsageTotals} from '../domain/allowance';
 import {getLocalDate} from '../domain/dates';
 import type {DailyUsage} from '../domain/types';
 import type {Database} from '../services/types';
-import {saveUsage} from './usageRepository';
+import {listUsageOnDate, saveUsage} from './usageRepository';
 
 const NO_USAGE: UsageTotals = {usedSec: 0, bonusMin: 0};
 
@@ -29,10 +30,7 @@ export class UsageCache {
 
   constructor(database: Database, savedUsage: readonly DailyUsage[]) {
     this.database = database;
-    for (const usage of savedUsage) {
-      const key = getCacheKey(usage.childId, usage.date);
-      this.entries.set(key, {usage, isSaved: true});
-    }
+    this.mergeSavedUsage(savedUsage);
   }
 
   subscribe = (listener: () => void): (() => void) => {
@@ -46,8 +44,17 @@ export class UsageCache {
   }
 
   refreshDate(): void {
-    this.today = getLocalDate();
+    const date = getLocalDate();
+    if (date === this.today) {
+      return;
+    }
+    this.today = date;
     this.notifyListeners();
+    // A clock or time zone change can return to a date that has saved rows.
+    listUsageOnDate(this.database, date).then(
+      savedUsage => this.mergeSavedUsage(savedUsage),
+      noop,
+    );
   }
 
   /** Adds an interval of elapsedMs that ends now. */
@@ -57,6 +64,7 @@ export class UsageCache {
       this.updateUsage(childId, date, {usedSec: round(usedSec, 3)});
     }
     this.refreshDate();
+    this.notifyListeners();
   }
 
   setTodayBonus(childId: string, bonusMin: number): void {
@@ -76,6 +84,17 @@ export class UsageCache {
         entry.isSaved = true;
       }),
     );
+  }
+
+  private mergeSavedUsage(savedUsage: readonly DailyUsage[]): void {
+    for (const usage of savedUsage) {
+      const key = getCacheKey(usage.childId, usage.date);
+      const entry = this.entries.get(key);
+      if (!entry || Math.round(entry.usage.usedSec) < usage.usedSec) {
+        this.entries.set(key, {usage, isSaved: true});
+      }
+    }
+    this.notifyListeners();
   }
 
   private getUsage(childId: string, date: string): UsageTotals {

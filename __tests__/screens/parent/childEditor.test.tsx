@@ -1,0 +1,227 @@
+import {act, fireEvent, screen} from '@testing-library/react-native';
+import {FONTS} from '../../../config/theme';
+import {listChildren} from '../../../storage/childRepository';
+import {saveLetterSeen} from '../../../storage/letterProgressRepository';
+import {pressAndroidBack, pressButton, setAppState} from '../../../test/device';
+import {
+  getNameInput,
+  passGate,
+  selectRadio,
+  typeName,
+} from '../../../test/parentActions';
+import {renderApp} from '../../../test/renderApp';
+
+let database;
+
+describe('adding a child', () => {
+  beforeEach(async () => {
+    ({database} = await renderApp());
+    await passGate();
+    await pressButton('Add child');
+  });
+
+  test.each([' Aisha ', 'ޢާއިޝާ', "O'Neil", '<b>Ali</b>', '🐬'.repeat(20)])(
+    'saves and shows "%s" as typed, trimmed',
+    async name => {
+      await typeName(name);
+      await pressButton('Save');
+
+      expect(await listChildren(database)).toMatchObject([{name: name.trim()}]);
+      expect(screen.getByText(name.trim())).toBeOnTheScreen();
+    },
+  );
+
+  test('shows a Thaana name right-aligned in the Thaana font', async () => {
+    await typeName('ޢާއިޝާ');
+
+    expect(getNameInput()).toHaveStyle({
+      fontFamily: FONTS.thaana,
+      textAlign: 'right',
+    });
+  });
+
+  test.each([
+    ['', 'Enter a name or nickname.'],
+    ['   ', 'Enter a name or nickname.'],
+    ['a'.repeat(21), 'Use 20 characters or fewer.'],
+  ])(
+    'keeps the invalid name "%s" beside its message',
+    async (name, message) => {
+      await typeName(name);
+      await pressButton('Save');
+
+      expect(screen.getByText(message)).toBeOnTheScreen();
+      expect(getNameInput()).toHaveDisplayValue(name);
+    },
+  );
+
+  test('allows two children to share a name', async () => {
+    await typeName('Ali');
+    await pressButton('Save');
+    await pressButton('Add child');
+
+    await typeName('Ali');
+    await pressButton('Save');
+
+    expect(screen.getAllByText('Ali')).toHaveLength(2);
+  });
+
+  test('saves once on a double tap', async () => {
+    await typeName('Aisha');
+    const saveButton = screen.getByRole('button', {name: 'Save'});
+
+    await act(async () => {
+      fireEvent.press(saveButton);
+      fireEvent.press(saveButton);
+    });
+
+    expect(await listChildren(database)).toHaveLength(1);
+  });
+
+  describe('when the write fails', () => {
+    beforeEach(async () => {
+      database.failWrites = true;
+      await typeName('Aisha');
+      await pressButton('Save');
+    });
+
+    test('shows the toast', () => {
+      expect(screen.getByRole('alert')).toBeOnTheScreen();
+    });
+
+    test('keeps the form for another attempt', async () => {
+      database.failWrites = false;
+
+      await pressButton('Save');
+
+      expect(await listChildren(database)).toMatchObject([{name: 'Aisha'}]);
+    });
+  });
+
+  test('leaves an unchanged form without asking', async () => {
+    await pressButton('Back');
+
+    expect(screen.getByText('No children yet')).toBeOnTheScreen();
+  });
+
+  describe('with unsaved changes', () => {
+    beforeEach(() => typeName('Ais'));
+
+    test.each([
+      ['the Back button', () => pressButton('Back')],
+      ['Android back', pressAndroidBack],
+    ])('%s asks, and "Keep editing" keeps the name', async (_name, goBack) => {
+      await goBack();
+      await pressButton('Keep editing');
+
+      expect(getNameInput()).toHaveDisplayValue('Ais');
+    });
+
+    test('"Discard" drops the name', async () => {
+      await pressButton('Back');
+      await pressButton('Discard');
+
+      await pressButton('Add child');
+
+      expect(getNameInput()).toHaveDisplayValue('');
+    });
+
+    test('the background still locks the editor', async () => {
+      await setAppState('background');
+      await setAppState('active');
+
+      expect(screen.getByText('Ask a grown-up to add you')).toBeOnTheScreen();
+    });
+
+    test('reopens with the name after the background and the gate', async () => {
+      await setAppState('background');
+      await setAppState('active');
+
+      await passGate();
+
+      expect(getNameInput()).toHaveDisplayValue('Ais');
+    });
+  });
+});
+
+describe('editing a child', () => {
+  beforeEach(async () => {
+    ({database} = await renderApp({
+      children: [{name: 'Aisha', stars: 12, dailyLimitMin: 120}],
+    }));
+    await passGate();
+    await pressButton('Edit Aisha');
+  });
+
+  test('saves a new name and avatar', async () => {
+    await typeName('Zaan');
+    await selectRadio('Avatar 12');
+    await pressButton('Save');
+
+    expect(await listChildren(database)).toMatchObject([
+      {name: 'Zaan', avatarId: 12, stars: 12, dailyLimitMin: 120},
+    ]);
+  });
+
+  test('sets the limit from a preset and a step', async () => {
+    await selectRadio('30 minutes');
+    await pressButton('5 minutes less');
+    await pressButton('Save');
+
+    expect(await listChildren(database)).toMatchObject([{dailyLimitMin: 25}]);
+  });
+
+  test('turns the limit off', async () => {
+    await selectRadio('Off');
+    await pressButton('Save');
+
+    expect(await listChildren(database)).toMatchObject([{dailyLimitMin: null}]);
+  });
+
+  test('offers no limit above 120 minutes', () => {
+    expect(screen.getByRole('button', {name: '5 minutes more'})).toBeDisabled();
+  });
+
+  test.each(['Reset stars', 'Delete child'])(
+    '"%s" changes nothing when cancelled',
+    async label => {
+      await pressButton(label);
+      await pressButton('Cancel');
+
+      expect(await listChildren(database)).toMatchObject([{stars: 12}]);
+    },
+  );
+
+  test('"Reset stars" warns about the stickers', async () => {
+    await pressButton('Reset stars');
+
+    expect(screen.getByText(/stickers/)).toBeOnTheScreen();
+  });
+
+  test('"Reset stars" sets the stars to 0', async () => {
+    await pressButton('Reset stars');
+    await pressButton('Reset');
+
+    expect(await listChildren(database)).toMatchObject([{stars: 0}]);
+  });
+
+  test('"Reset stars" keeps learning progress', async () => {
+    await saveLetterSeen(database, 'child-1', 0);
+
+    await pressButton('Reset stars');
+    await pressButton('Reset');
+
+    expect(database.query('SELECT seen FROM letter_progress')).toEqual([
+      {seen: 1},
+    ]);
+  });
+
+  test('"Delete child" does not ask about unsaved changes', async () => {
+    await typeName('Zaan');
+
+    await pressButton('Delete child');
+    await pressButton('Delete');
+
+    expect(screen.getByText('No children yet')).toBeOnTheScreen();
+  });
+});
