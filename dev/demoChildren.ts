@@ -21,6 +21,16 @@ const FAVOURITE_GAME_IDS: readonly GameId[] = [
   'build-word',
   'count',
   'memory-match',
+  'learn-letters',
+  'letter-bubbles',
+  'find-word',
+  'shapes',
+  'first-letter',
+  'match-up',
+  'find-word',
+  'colours',
+  'first-letter',
+  'memory-match',
 ];
 
 const BEGINNER = {

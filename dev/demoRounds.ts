@@ -14,7 +14,7 @@ import {saveCompletedRound} from '../storage/saveCompletedRound';
 const POOLS: Partial<Record<GameId, readonly (Letter | Word)[]>> = {
   'learn-letters': [],
   'trace-letters': [],
-  'first-letter': LETTERS,
+  'first-letter': LETTERS.filter(letter => letter.nameLatin !== 'shaviyani'),
   'letter-bubbles': LETTERS,
   count: getWordsInCategory('number'),
   colours: getWordsInCategory('colour'),

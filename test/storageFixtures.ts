@@ -53,3 +53,9 @@ export function dumpTables(database) {
     tables.map(({name}) => [name, database.query(`SELECT * FROM ${name}`)]),
   );
 }
+
+export async function saveRounds(database, childId, rounds) {
+  for (const round of rounds) {
+    await saveCompletedRound(database, childId, round);
+  }
+}

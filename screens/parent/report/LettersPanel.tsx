@@ -2,7 +2,6 @@ import {chunk} from 'es-toolkit/array';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../../components/AppText';
-import {useScreenMetrics} from '../../../components/hooks/useScreenMetrics';
 import type {IconName} from '../../../components/Icon';
 import {IconBadge} from '../../../components/IconBadge';
 import {LetterGlyph} from '../../../components/LetterGlyph';
@@ -10,8 +9,10 @@ import {Panel} from '../../../components/Panel';
 import {COLORS, RADII, SPACING, TONES, type Tone} from '../../../config/theme';
 import {LETTERS, type Letter} from '../../../content/letters';
 import {LETTER_STATUSES, type LetterStatus} from '../../../domain/report';
+import {useReportLayout} from './useReportLayout';
 
 const COLUMN_COUNT = 6;
+const GLYPH_WIDTH_FRACTION = 0.075;
 const BADGE_SIZE = 20;
 
 const STATUS_STYLES: Record<
@@ -31,7 +32,7 @@ function LetterCell({
   letter: Letter;
   status: LetterStatus;
 }): ReactElement {
-  const {isLandscape} = useScreenMetrics();
+  const {columnWidth} = useReportLayout();
   const {tone, icon} = STATUS_STYLES[status];
   return (
     <View
@@ -46,7 +47,7 @@ function LetterCell({
       ]}>
       <LetterGlyph
         letter={letter}
-        size={isLandscape ? 40 : 28}
+        size={columnWidth * GLYPH_WIDTH_FRACTION}
         color={icon ? tone.text : COLORS.textSecondary}
       />
       {icon && (
@@ -70,9 +71,10 @@ function LegendEntry({
   status: LetterStatus;
   letterCount: number;
 }): ReactElement {
+  const {isColumnWide} = useReportLayout();
   const {label, tone, icon} = STATUS_STYLES[status];
   return (
-    <View style={styles.legendEntry}>
+    <View style={[styles.legendEntry, !isColumnWide && styles.halfRow]}>
       {icon ? (
         <IconBadge
           icon={icon}
@@ -141,6 +143,7 @@ const styles = StyleSheet.create({
     rowGap: SPACING.sm,
   },
   legendEntry: {flexDirection: 'row', alignItems: 'center', gap: 6},
+  halfRow: {minWidth: '45%'},
   emptyBadge: {
     width: BADGE_SIZE,
     height: BADGE_SIZE,

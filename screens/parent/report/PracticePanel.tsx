@@ -1,10 +1,9 @@
 import {chunk} from 'es-toolkit/array';
 import {range} from 'es-toolkit/math';
 import {useEffect, type ReactElement} from 'react';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../../components/AppText';
 import {CardButton} from '../../../components/CardButton';
-import {useScreenMetrics} from '../../../components/hooks/useScreenMetrics';
 import {Icon} from '../../../components/Icon';
 import {LetterGlyph} from '../../../components/LetterGlyph';
 import {Panel} from '../../../components/Panel';
@@ -14,11 +13,11 @@ import {COLORS, RADII, SPACING, TONES} from '../../../config/theme';
 import type {Letter} from '../../../content/letters';
 import type {Word} from '../../../content/words';
 import {useSound} from '../../../contexts/SoundContext';
-import {MAX_TWO_COLUMN_FONT_SCALE} from './layout';
+import {useReportLayout} from './useReportLayout';
 
 const PICTURE_SIZE = 40;
 /** With MAX_THAANA_SCALE, keeps the longest word on one line at 320 pt. */
-const THAANA_WIDTH = 120;
+const THAANA_WIDTH = 130;
 const MAX_THAANA_SCALE = 1.15;
 
 function PracticeButton({item}: {item: Letter | Word}): ReactElement {
@@ -46,7 +45,7 @@ function PracticeButton({item}: {item: Letter | Word}): ReactElement {
       </View>
       <View style={styles.cell}>
         <ThaanaText
-          size={24}
+          size={28}
           align="left"
           maxWidth={THAANA_WIDTH}
           maxFontSizeMultiplier={MAX_THAANA_SCALE}>
@@ -65,10 +64,7 @@ export function PracticePanel({
   items: readonly (Letter | Word)[];
 }): ReactElement {
   const sound = useSound();
-  const {isLandscape} = useScreenMetrics();
-  const {fontScale} = useWindowDimensions();
-  const columnCount =
-    isLandscape && fontScale <= MAX_TWO_COLUMN_FONT_SCALE ? 2 : 1;
+  const columnCount = useReportLayout().isColumnWide ? 2 : 1;
 
   useEffect(
     () => () => {

@@ -4,7 +4,7 @@ import {AppText} from '../../../components/AppText';
 import {useScreenMetrics} from '../../../components/hooks/useScreenMetrics';
 import {Panel} from '../../../components/Panel';
 import {Picture} from '../../../components/Picture';
-import {RADII, SPACING, TONES} from '../../../config/theme';
+import {COLORS, RADII, SPACING, TONES} from '../../../config/theme';
 
 interface ReportMessageProps {
   imageId: string;
@@ -20,7 +20,7 @@ export function ReportMessage({
   message,
   children,
 }: ReportMessageProps): ReactElement {
-  const {width, height, isLandscape} = useScreenMetrics();
+  const {width, height, isLandscape, isTablet} = useScreenMetrics();
   const pictureSize = Math.min(width, height) * 0.28;
   return (
     <Panel style={[styles.panel, isLandscape && styles.landscapePanel]}>
@@ -28,10 +28,16 @@ export function ReportMessage({
         <Picture imageId={imageId} size={pictureSize} />
       </View>
       <View style={styles.details}>
-        <AppText role="heading" variant="heading" size={24} align="center">
+        <AppText
+          role="heading"
+          variant="heading"
+          size={isTablet ? 34 : 24}
+          align="center">
           {title}
         </AppText>
-        <AppText align="center">{message}</AppText>
+        <AppText size={isTablet ? 19 : 16} align="center">
+          {message}
+        </AppText>
         {children}
       </View>
     </Panel>
@@ -39,9 +45,15 @@ export function ReportMessage({
 }
 
 const styles = StyleSheet.create({
-  panel: {flexGrow: 1, alignItems: 'center', justifyContent: 'center'},
+  panel: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.lg,
+    backgroundColor: TONES.teal.tint,
+  },
   landscapePanel: {flexDirection: 'row', gap: SPACING.xxl},
-  circle: {borderRadius: RADII.round, backgroundColor: TONES.teal.tint},
+  circle: {borderRadius: RADII.round, backgroundColor: COLORS.card},
   details: {
     flexShrink: 1,
     maxWidth: 380,

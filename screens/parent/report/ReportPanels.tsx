@@ -1,20 +1,19 @@
 import type {ReactElement} from 'react';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {useScreenMetrics} from '../../../components/hooks/useScreenMetrics';
 import {StatCards} from '../../../components/StatCards';
 import {LETTERS} from '../../../content/letters';
 import type {Report} from '../../../domain/report';
-import {MAX_TWO_COLUMN_FONT_SCALE} from './layout';
 import {LettersPanel} from './LettersPanel';
 import {MinutesPanel} from './MinutesPanel';
 import {PracticePanel} from './PracticePanel';
 import {RoundsPanel} from './RoundsPanel';
 import {TopicsPanel} from './TopicsPanel';
+import {useReportLayout} from './useReportLayout';
 
 export function ReportPanels({report}: {report: Report}): ReactElement {
-  const {isTablet, gap} = useScreenMetrics();
-  const {fontScale} = useWindowDimensions();
-  const hasTwoColumns = isTablet && fontScale <= MAX_TWO_COLUMN_FONT_SCALE;
+  const {gap} = useScreenMetrics();
+  const {hasTwoColumns} = useReportLayout();
 
   const letters = <LettersPanel statuses={report.letterStatuses} />;
   const practice = <PracticePanel items={report.practiceItems} />;
@@ -38,12 +37,12 @@ export function ReportPanels({report}: {report: Report}): ReactElement {
         <View style={[styles.columns, {gap}]}>
           <View style={[styles.column, {gap}]}>
             {letters}
-            {topics}
+            {minutes}
+            {rounds}
           </View>
           <View style={[styles.column, {gap}]}>
             {practice}
-            {minutes}
-            {rounds}
+            {topics}
           </View>
         </View>
       ) : (
