@@ -42,7 +42,7 @@ export const EFFECT_CLIPS: Clip[] = [
   createSynthClip(
     'splash',
     -26,
-    'synth 0.16 sine 260/1500 fade t 0.004 -0 0.15 fade t 0 -0 0.15 echo 0.8 0.9 110 0.25 190 0.1',
+    'synth 0.16 sine 420/1700 fade t 0.004 -0 0.15 fade t 0 -0 0.15 echo 0.8 0.9 110 0.25 190 0.1',
   ),
   createScoreClip('star', -24, STAR_SCORE, 'trim 0 0.7 fade h 0 -0 0.4'),
   createScoreClip('chime', -26, LAST_MINUTE_SCORE, 'trim 0 2 fade h 0 -0 0.9'),
