@@ -5,6 +5,15 @@ import {passGate} from '../../test/parentActions';
 import {renderApp} from '../../test/renderApp';
 import {advanceSeconds, queryTimeToRest} from '../../test/screenTime';
 
+const GAME_DURATION_SEC = 20;
+
+/** Spends the last GAME_DURATION_SEC of durationSec in a game, and the rest on Home. */
+async function playForSeconds(durationSec) {
+  await advanceSeconds(durationSec - GAME_DURATION_SEC);
+  await openGame('find-word');
+  await advanceSeconds(GAME_DURATION_SEC);
+}
+
 describe('8. Time limit', () => {
   beforeEach(async () => {
     await renderApp({children: [{name: 'Aisha'}]});
@@ -14,23 +23,22 @@ describe('8. Time limit', () => {
     await pressButton('Save');
     await pressButton('Back');
     await pressButton('Aisha');
-    await openGame('learn-letters');
   });
 
   test('allows play until 5 minutes have passed', async () => {
-    await advanceSeconds(299);
+    await playForSeconds(299);
 
     expect(queryTimeToRest()).not.toBeOnTheScreen();
   });
 
   test('shows Time to rest after 5 minutes', async () => {
-    await advanceSeconds(300);
+    await playForSeconds(300);
 
     expect(queryTimeToRest()).toBeOnTheScreen();
   });
 
   test('resumes play when 10 minutes are added through the gate', async () => {
-    await advanceSeconds(300);
+    await playForSeconds(300);
 
     await passGate();
     await pressButton('Add 10 minutes');

@@ -1,13 +1,10 @@
 import type {ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
-import appConfig from '../../app.json';
-import {AppText} from '../../components/AppText';
-import {useScreenMetrics} from '../../components/hooks/useScreenMetrics';
+import {StyleSheet} from 'react-native';
 import {Panel} from '../../components/Panel';
 import {ParentPage} from '../../components/ParentPage';
-import {Picture} from '../../components/Picture';
-import {RADII, SPACING, TONES} from '../../config/theme';
+import {TONES} from '../../config/theme';
 import type {ScreenProps} from '../routes';
+import {AppBanner} from './AppBanner';
 import {Columns} from './Columns';
 import {InfoRow, type InfoRowProps} from './InfoRow';
 
@@ -86,18 +83,9 @@ function renderSection(
 }
 
 export function AboutScreen({navigation}: ScreenProps<'About'>): ReactElement {
-  const {isTablet} = useScreenMetrics();
-  const {name, version} = appConfig.expo;
   return (
     <ParentPage title="About" onBack={navigation.goBack}>
-      <View style={styles.banner}>
-        <Picture imageId="art-dhoni-afloat" size={isTablet ? 96 : 72} />
-        <View style={styles.bannerText}>
-          <AppText variant="title">{name}</AppText>
-          <AppText>Thaana letters and first Dhivehi words</AppText>
-          <AppText variant="caption">Version {version}</AppText>
-        </View>
-      </View>
+      <AppBanner logoHeight={72} />
       <Columns
         left={renderSection('Privacy', PRIVACY_ROWS)}
         right={renderSection('Credits', CREDIT_ROWS)}
@@ -107,15 +95,5 @@ export function AboutScreen({navigation}: ScreenProps<'About'>): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  banner: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: SPACING.lg,
-    padding: SPACING.md,
-    borderRadius: RADII.md,
-    backgroundColor: TONES.teal.tint,
-  },
-  bannerText: {flexShrink: 1},
   section: {flexGrow: 1},
 });

@@ -7,6 +7,7 @@ import {useChildren} from '../../contexts/ChildrenContext';
 import type {ScreenProps} from '../routes';
 import {Columns} from './Columns';
 import {AvatarField} from './editor/AvatarField';
+import {AvatarPreview} from './editor/AvatarPreview';
 import {ChildDataPanel} from './editor/ChildDataPanel';
 import {DailyLimitField} from './editor/DailyLimitField';
 import {EditorDialog, type EditorDialogId} from './editor/EditorDialog';
@@ -88,6 +89,12 @@ export function ChildEditorScreen({
         }
         right={
           <>
+            {isTablet && isLandscape && (
+              <AvatarPreview
+                control={form.control}
+                size={childId ? 130 : 230}
+              />
+            )}
             <DailyLimitField control={form.control} />
             {!hasFooter && saveButton}
             {child && (

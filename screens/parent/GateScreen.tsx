@@ -16,6 +16,7 @@ import {LockoutNotice} from './gate/LockoutNotice';
 import {NumberPad} from './gate/NumberPad';
 import {useGateLockout} from './gate/useGateLockout';
 
+const CONTENT_HEIGHT_RATIO = 0.7;
 const MIN_HEIGHT_FOR_BADGE = 700;
 
 export function GateScreen({
@@ -62,7 +63,7 @@ export function GateScreen({
         <View
           style={[
             isLandscape ? styles.landscape : styles.portrait,
-            {gap, minHeight: height * (isTablet ? 0.66 : 0.7)},
+            {gap, minHeight: height * CONTENT_HEIGHT_RATIO},
           ]}>
           <Animated.View style={[sectionStyle, motionStyle]}>
             <Panel style={styles.panel}>

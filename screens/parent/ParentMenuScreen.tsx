@@ -1,10 +1,12 @@
 import {useEffect, useState, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/AppText';
+import {useScreenMetrics} from '../../components/hooks/useScreenMetrics';
 import {Icon} from '../../components/Icon';
 import {ParentPage} from '../../components/ParentPage';
 import {SPACING, TONES} from '../../config/theme';
 import {useChildren} from '../../contexts/ChildrenContext';
+import {useRecordings} from '../../contexts/RecordingsContext';
 import type {ScreenProps} from '../routes';
 import {ActionCard} from './ActionCard';
 import {Columns} from './Columns';
@@ -13,13 +15,23 @@ import {FooterButton} from './FooterButton';
 import {ChildCard} from './menu/ChildCard';
 import {EmptyChildList} from './menu/EmptyChildList';
 import {FamilyStats} from './menu/FamilyStats';
+import {VoiceTip} from './menu/VoiceTip';
+
+const MAX_CHILDREN_WITH_TIP = 2;
 
 export function ParentMenuScreen({
   navigation,
 }: ScreenProps<'ParentMenu'>): ReactElement {
   const {children} = useChildren();
+  const {recordings} = useRecordings();
+  const {isTablet} = useScreenMetrics();
   const draftRef = useChildDraftRef();
   const [initialChildCount] = useState(children.length);
+  const hasChildren = children.length > 0;
+  const isTipVisible =
+    hasChildren &&
+    children.length <= MAX_CHILDREN_WITH_TIP &&
+    recordings.size === 0;
   const hasAddedChild = children.length > initialChildCount;
 
   useEffect(() => {
@@ -53,10 +65,15 @@ export function ParentMenuScreen({
           />
         )
       }>
-      {children.length > 0 && <FamilyStats />}
+      {(hasChildren || isTablet) && <FamilyStats />}
       <Columns
         leftFlex={1.5}
-        left={children.length > 0 ? childCards : <EmptyChildList />}
+        left={
+          <>
+            {hasChildren ? childCards : <EmptyChildList />}
+            {isTipVisible && <VoiceTip />}
+          </>
+        }
         right={
           <>
             <ActionCard

@@ -1,12 +1,15 @@
 import {useState, type ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
 import {Button} from '../../components/Button';
 import {ConfirmDialog} from '../../components/ConfirmDialog';
+import {useScreenMetrics} from '../../components/hooks/useScreenMetrics';
 import {Panel} from '../../components/Panel';
 import {ParentPage} from '../../components/ParentPage';
 import {TONES} from '../../config/theme';
 import {useSettings} from '../../contexts/SettingsContext';
 import type {ScreenProps} from '../routes';
 import {ActionCard} from './ActionCard';
+import {AppBanner} from './AppBanner';
 import {Columns} from './Columns';
 import {InfoRow} from './InfoRow';
 import {SwitchRow} from './settings/SwitchRow';
@@ -16,6 +19,7 @@ export function SettingsScreen({
   navigation,
 }: ScreenProps<'Settings'>): ReactElement {
   const {settings, updateSettings} = useSettings();
+  const {isTablet} = useScreenMetrics();
   const deleteAllData = useDeleteAllData();
   const [isConfirming, setIsConfirming] = useState(false);
 
@@ -66,7 +70,7 @@ export function SettingsScreen({
           </>
         }
         right={
-          <Panel title="Your data">
+          <Panel title="Your data" style={styles.dataPanel}>
             <InfoRow
               label="Kept on this device"
               description="Profiles, progress and recordings are never sent anywhere."
@@ -88,6 +92,11 @@ export function SettingsScreen({
           </Panel>
         }
       />
+      <AppBanner logoHeight={isTablet ? 150 : 80} />
     </ParentPage>
   );
 }
+
+const styles = StyleSheet.create({
+  dataPanel: {flexGrow: 1, justifyContent: 'space-between'},
+});

@@ -1,5 +1,11 @@
 import {screen} from '@testing-library/react-native';
-import {pressAndroidBack, pressButton, setAppState} from '../../../test/device';
+import {sample} from 'es-toolkit/array';
+import {
+  pressAndroidBack,
+  pressButton,
+  pressElement,
+  setAppState,
+} from '../../../test/device';
 import {
   getGateQuestion,
   openGate,
@@ -122,6 +128,16 @@ describe('lockout', () => {
     await advanceSeconds(30);
 
     expect(getDigitKey()).toBeEnabled();
+  });
+
+  test('stops random taps on the keypad', async () => {
+    const keys = screen.getAllByRole('button', {name: /^(\d|Erase|Enter)$/});
+
+    for (let tapCount = 0; tapCount < 200; tapCount += 1) {
+      await pressElement(sample(keys));
+    }
+
+    expect(getDigitKey()).toBeDisabled();
   });
 
   test('holds when the settings cannot be written', async () => {

@@ -8,7 +8,7 @@ import {
 } from '../../../test/device';
 import {findWordDriver} from '../../../test/gameDrivers/multipleChoice';
 import {openGate, passGate} from '../../../test/parentActions';
-import {restartApp} from '../../../test/renderApp';
+import {renderApp, restartApp} from '../../../test/renderApp';
 import {
   advanceSeconds,
   getSavedUsedSec,
@@ -320,6 +320,20 @@ describe('Add time', () => {
       expect(queryTimeToRest()).toBeOnTheScreen();
     });
   });
+});
+
+test('a sibling can play after the first child has run out of time', async () => {
+  await renderApp({
+    children: [{dailyLimitMin: 5}, {name: 'Zaan', dailyLimitMin: 15}],
+  });
+  await pressButton('Aisha');
+  await advanceSeconds(300);
+  await passGate();
+  await pressButton('Switch child');
+
+  await pressButton('Zaan');
+
+  expect(screen.getByLabelText('15 minutes left')).toBeOnTheScreen();
 });
 
 describe('when writes fail', () => {

@@ -11,6 +11,7 @@ import {COLORS, RADII, SPACING, TONES} from '../../../config/theme';
 import {AVATAR_IDS} from '../../../content/avatars';
 import type {ChildProfile} from '../../../domain/types';
 
+const AVATARS_PER_ROW = 4;
 /** The part of a page column's width that one row of avatars fills. */
 const ROW_FILL_RATIO = 0.68;
 
@@ -21,10 +22,9 @@ export function AvatarField({
 }): ReactElement {
   const {field} = useController({control, name: 'avatarId'});
   const {width, insets, isTablet, isLandscape} = useScreenMetrics();
-  const avatarsPerRow = isTablet && !isLandscape ? 6 : 4;
   const columnWidth =
     (width - insets.left - insets.right) / (isLandscape ? 2 : 1);
-  const size = Math.floor((columnWidth * ROW_FILL_RATIO) / avatarsPerRow);
+  const size = Math.floor((columnWidth * ROW_FILL_RATIO) / AVATARS_PER_ROW);
 
   function renderOption(avatarId: number): ReactElement {
     const isSelected = avatarId === field.value;
@@ -53,7 +53,7 @@ export function AvatarField({
   return (
     <Panel title="Animal" style={styles.panel}>
       <View role="radiogroup" aria-label="Animal" style={styles.grid}>
-        {chunk(AVATAR_IDS, avatarsPerRow).map(avatarIds => (
+        {chunk(AVATAR_IDS, AVATARS_PER_ROW).map(avatarIds => (
           <View key={avatarIds[0]} style={styles.row}>
             {avatarIds.map(renderOption)}
           </View>

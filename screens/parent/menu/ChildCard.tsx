@@ -11,8 +11,8 @@ import type {Child} from '../../../domain/types';
 import {UsageSummary} from '../UsageSummary';
 
 const BUTTON_TONE = {...TONES.white, base: TONES.white.tint};
-// The buttons wrap to their own line when the details would be narrower.
-const MIN_DETAILS_WIDTH = 100;
+// The buttons wrap to their own line when the usage text would be narrower.
+const MIN_USAGE_WIDTH = 60;
 
 interface ChildCardProps {
   child: Child;
@@ -28,14 +28,33 @@ export function ChildCard({
   const {isTablet} = useScreenMetrics();
   const {fontScale} = useWindowDimensions();
   const buttonSize = isTablet ? 56 : 44;
+  const buttons = (
+    <>
+      <RoundButton
+        label={`Progress report for ${child.name}`}
+        icon="chart-bar"
+        size={buttonSize}
+        tone={BUTTON_TONE}
+        onPress={onOpenReport}
+      />
+      <RoundButton
+        label={`Edit ${child.name}`}
+        icon="pencil"
+        size={buttonSize}
+        tone={BUTTON_TONE}
+        onPress={onEdit}
+      />
+    </>
+  );
+
+  // On a phone the buttons sit below the name, which then has the full width.
   return (
     <Panel
       testID="child-card"
-      style={[styles.card, isTablet ? styles.tabletCard : styles.phoneCard]}>
-      <Avatar avatarId={child.avatarId} size={isTablet ? 80 : 52} />
-      <View
-        style={[styles.details, {flexBasis: MIN_DETAILS_WIDTH * fontScale}]}>
-        <View style={styles.nameRow}>
+      style={[styles.row, isTablet ? styles.tabletCard : styles.phoneCard]}>
+      <Avatar avatarId={child.avatarId} size={isTablet ? 80 : 56} />
+      <View style={styles.column}>
+        <View style={styles.row}>
           <ChildName
             name={child.name}
             size={isTablet ? 24 : 19}
@@ -43,47 +62,29 @@ export function ChildCard({
           />
           <StarCount count={child.stars} size={isTablet ? 19 : 16} />
         </View>
-        <UsageSummary child={child} />
+        <View style={styles.usageRow}>
+          <View
+            style={[styles.column, {minWidth: MIN_USAGE_WIDTH * fontScale}]}>
+            <UsageSummary child={child} />
+          </View>
+          {!isTablet && <View style={styles.row}>{buttons}</View>}
+        </View>
       </View>
-      <View style={[styles.buttons, isTablet && styles.tabletButtons]}>
-        <RoundButton
-          label={`Progress report for ${child.name}`}
-          icon="chart-bar"
-          size={buttonSize}
-          tone={BUTTON_TONE}
-          onPress={onOpenReport}
-        />
-        <RoundButton
-          label={`Edit ${child.name}`}
-          icon="pencil"
-          size={buttonSize}
-          tone={BUTTON_TONE}
-          onPress={onEdit}
-        />
-      </View>
+      {isTablet && buttons}
     </Panel>
   );
 }
 
 const styles = StyleSheet.create({
-  card: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignContent: 'center',
-    alignItems: 'center',
-    justifyContent: 'flex-end',
-  },
-  phoneCard: {gap: SPACING.sm, padding: SPACING.md},
+  phoneCard: {padding: SPACING.md},
   tabletCard: {gap: SPACING.lg, minHeight: 124},
-  details: {flexGrow: 1, flexShrink: 1, gap: SPACING.xs},
-  nameRow: {
+  row: {flexDirection: 'row', alignItems: 'center', gap: SPACING.sm},
+  column: {flex: 1, gap: SPACING.xs},
+  name: {flex: 1},
+  usageRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: SPACING.sm,
+    gap: SPACING.sm,
   },
-  name: {maxWidth: '100%'},
-  buttons: {flexDirection: 'row', gap: 6},
-  tabletButtons: {gap: SPACING.md},
 });
