@@ -1,5 +1,4 @@
 import {useState, type ReactElement} from 'react';
-import {useScreenMetrics} from '../../components/hooks/useScreenMetrics';
 import {ParentPage} from '../../components/ParentPage';
 import type {Topic} from '../../content/topics';
 import {useRecordings} from '../../contexts/RecordingsContext';
@@ -16,11 +15,12 @@ import {RecorderColumns} from './recorder/RecorderColumns';
 import {RecorderDialog} from './recorder/RecorderDialog';
 import {TopicTabs} from './recorder/TopicTabs';
 import {useMicrophone} from './recorder/useMicrophone';
+import {useRecorderLayout} from './recorder/useRecorderLayout';
 
 export function VoiceRecorderScreen({
   navigation,
 }: ScreenProps<'VoiceRecorder'>): ReactElement {
-  const {isTablet} = useScreenMetrics();
+  const {isSideBySide} = useRecorderLayout();
   const {recordings} = useRecordings();
   const microphone = useMicrophone();
   const [selectedItem, setSelectedItem] = useState(() =>
@@ -47,7 +47,7 @@ export function VoiceRecorderScreen({
       onNext={() => setSelectedItem(getNextItem(selectedItem))}
     />
   );
-  const dialog = isDialogOpen && !isTablet && (
+  const dialog = isDialogOpen && !isSideBySide && (
     <RecorderDialog onClose={() => setIsDialogOpen(false)}>
       {itemRecorder}
     </RecorderDialog>
@@ -62,7 +62,7 @@ export function VoiceRecorderScreen({
         selectedTopic={selectedItem.topic}
         onSelect={topic => setSelectedItem(getInitialItem(topic))}
       />
-      {isTablet ? (
+      {isSideBySide ? (
         <RecorderColumns selectedItem={selectedItem} onSelect={setSelectedItem}>
           {itemRecorder}
         </RecorderColumns>

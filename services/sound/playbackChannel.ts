@@ -4,7 +4,7 @@ import type {AudioChannel, AudioService, AudioSource} from '../types';
 /** Above the longest source of each channel; the end event is not reliable. */
 const PLAYBACK_TIMEOUT_MS: Record<AudioChannel, number> = {
   music: 180_000,
-  speech: 6_000,
+  speech: 7_000,
   feedback: 2_500,
   effect: 3_000,
 };

@@ -7,10 +7,16 @@ import {SPACING, TONES} from '../../../config/theme';
 import type {Topic} from '../../../content/topics';
 import {useRecordings} from '../../../contexts/RecordingsContext';
 import {ItemTile} from './ItemTile';
-import {getTopicItems, type RecordableItem} from './recordableItems';
+import {
+  getTopicItems,
+  LETTERS_TOPIC,
+  type RecordableItem,
+} from './recordableItems';
 
 /** Divisors of 24, so that the letters fill every row. */
 const COLUMN_COUNTS = [8, 6, 4, 3, 2];
+/** Fits the longest title, "Grandmother", on one line. */
+const MIN_WORD_TILE_WIDTH = 104;
 
 interface ItemGridProps {
   topic: Topic;
@@ -34,7 +40,9 @@ export function ItemGrid({
     recordings.has(item.contentId),
   ).length;
   const gap = isTablet ? SPACING.md : SPACING.sm;
-  const minTileWidth = isTablet ? 100 : 84;
+  const minLetterTileWidth = isTablet ? 92 : 84;
+  const minTileWidth =
+    topic === LETTERS_TOPIC ? minLetterTileWidth : MIN_WORD_TILE_WIDTH;
   const maxColumnCount = gridWidth / (minTileWidth * fontScale + gap);
   const columnCount = COLUMN_COUNTS.find(count => count <= maxColumnCount) ?? 1;
 

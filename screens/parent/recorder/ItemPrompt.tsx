@@ -1,15 +1,13 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {AppText} from '../../../components/AppText';
-import {useScreenMetrics} from '../../../components/hooks/useScreenMetrics';
+import {AppText, FontScalingContext} from '../../../components/AppText';
 import {PopIn} from '../../../components/motion/PopIn';
 import {ThaanaText} from '../../../components/ThaanaText';
 import {RADII, SPACING} from '../../../config/theme';
 import {ItemArtwork} from './ItemArtwork';
 import type {RecordableItem} from './recordableItems';
+import {useRecorderLayout} from './useRecorderLayout';
 import {VoiceTag} from './VoiceTag';
-
-const COMPACT_HEIGHT = 700;
 
 interface ItemPromptProps {
   item: RecordableItem;
@@ -18,22 +16,36 @@ interface ItemPromptProps {
 
 /** Shows the parent what to say. */
 export function ItemPrompt({item, isCustom}: ItemPromptProps): ReactElement {
-  const isCompact = useScreenMetrics().height < COMPACT_HEIGHT;
+  const {isSideBySide, isPromptCompact} = useRecorderLayout();
+  const isRow = isSideBySide && isPromptCompact;
   return (
-    <View style={[styles.prompt, {backgroundColor: item.tone.tint}]}>
+    <View
+      style={[
+        styles.prompt,
+        isRow && styles.row,
+        {backgroundColor: item.tone.tint},
+      ]}>
       <PopIn>
-        <ItemArtwork item={item} size={isCompact ? 84 : 140} />
+        <ItemArtwork item={item} size={isPromptCompact ? 84 : 120} />
       </PopIn>
-      <ThaanaText size={isCompact ? 38 : 50} allowFontScaling={false}>
-        {item.thaana}
-      </ThaanaText>
-      <AppText role="heading" variant="label" size={17} align="center">
-        {item.romanization
-          ? `${item.title} · ${item.romanization}`
-          : item.title}
-      </AppText>
+      <View style={isRow ? styles.textBeside : styles.textBelow}>
+        <ThaanaText size={isPromptCompact ? 38 : 50} allowFontScaling={false}>
+          {item.thaana}
+        </ThaanaText>
+        <AppText role="heading" variant="label" size={17} align="center">
+          {item.title}
+        </AppText>
+        {item.romanization !== undefined && (
+          <AppText variant="caption" align="center">
+            {item.romanization}
+          </AppText>
+        )}
+      </View>
       <View style={styles.tag}>
-        <VoiceTag isCustom={isCustom} />
+        {/* Scaled text would cover the artwork. */}
+        <FontScalingContext value={false}>
+          <VoiceTag isCustom={isCustom} />
+        </FontScalingContext>
       </View>
     </View>
   );
@@ -47,5 +59,8 @@ const styles = StyleSheet.create({
     padding: SPACING.md,
     borderRadius: RADII.md,
   },
-  tag: {position: 'absolute', top: SPACING.md, left: SPACING.md},
+  row: {flexDirection: 'row', paddingLeft: SPACING.xl},
+  textBeside: {flex: 1, paddingTop: SPACING.md},
+  textBelow: {alignSelf: 'stretch'},
+  tag: {position: 'absolute', top: SPACING.md, right: SPACING.md},
 });

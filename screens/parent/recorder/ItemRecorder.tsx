@@ -1,6 +1,5 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {useScreenMetrics} from '../../../components/hooks/useScreenMetrics';
 import {SPACING} from '../../../config/theme';
 import {ItemPrompt} from './ItemPrompt';
 import type {RecordableItem} from './recordableItems';
@@ -9,6 +8,7 @@ import {StatusBanner} from './StatusBanner';
 import {TransportControls} from './TransportControls';
 import type {Microphone} from './useMicrophone';
 import {useRecorder} from './useRecorder';
+import {useRecorderLayout} from './useRecorderLayout';
 
 interface ItemRecorderProps {
   item: RecordableItem;
@@ -22,8 +22,7 @@ export function ItemRecorder({
   onNext,
 }: ItemRecorderProps): ReactElement {
   const recorder = useRecorder(item.contentId, microphone);
-  const {isTablet, isLandscape} = useScreenMetrics();
-  const hasTwoColumns = isLandscape && !isTablet;
+  const hasTwoColumns = useRecorderLayout().isPromptBesideControls;
 
   return (
     <View style={[styles.recorder, hasTwoColumns && styles.columns]}>

@@ -58,5 +58,5 @@ const styles = StyleSheet.create({
     borderWidth: BORDER_WIDTH,
     borderColor: COLORS.border,
   },
-  title: {flexGrow: 1, marginBottom: 2},
+  title: {flexGrow: 1, marginBottom: 2, paddingHorizontal: 2},
 });

@@ -54,5 +54,5 @@ const styles = StyleSheet.create({
   },
   locked: {pointerEvents: 'box-only'},
   content: {padding: SPACING.md},
-  closeButton: {position: 'absolute', top: 20, right: 20},
+  closeButton: {position: 'absolute', top: 20, left: 20},
 });

@@ -18,7 +18,7 @@ const REVIEW_MESSAGE: Message = {
   icon: 'ear-hearing',
   tone: TONES.blue,
   title: 'How does it sound?',
-  detail: 'Tap Keep to use it, or record it again.',
+  detail: 'Tap Keep to use it, or Record to try again.',
 };
 
 const MESSAGES: Record<RecorderStatus, Message> = {
@@ -26,7 +26,7 @@ const MESSAGES: Record<RecorderStatus, Message> = {
     icon: 'account-voice',
     tone: TONES.white,
     title: 'Ready when you are',
-    detail: 'Tap Record and say it once. You have 5 seconds.',
+    detail: 'Tap Record and say it once. You have up to five seconds.',
   },
   starting: {
     icon: 'microphone',
@@ -70,7 +70,7 @@ const MESSAGES: Record<RecorderStatus, Message> = {
     icon: 'microphone-question',
     tone: TONES.yellow,
     title: 'Could not record',
-    detail: 'A call or another app may be using the microphone. Try again.',
+    detail: 'The microphone may be busy. Please try again.',
   },
   denied: {
     icon: 'microphone-off',

@@ -1,7 +1,8 @@
-import type {ReactElement} from 'react';
-import {ScrollView, StyleSheet} from 'react-native';
+import {useEffect, useRef, type ReactElement} from 'react';
+import {ScrollView, StyleSheet, View} from 'react-native';
 import {AppText} from '../../../components/AppText';
 import {CardButton} from '../../../components/CardButton';
+import {useScreenMetrics} from '../../../components/hooks/useScreenMetrics';
 import {Picture} from '../../../components/Picture';
 import {COLORS, RADII, SPACING, TONES} from '../../../config/theme';
 import type {Topic} from '../../../content/topics';
@@ -16,29 +17,49 @@ export function TopicTabs({
   selectedTopic,
   onSelect,
 }: TopicTabsProps): ReactElement {
+  const {isTablet, width} = useScreenMetrics();
+  const scrollRef = useRef<ScrollView>(null);
+  const tabCentersRef = useRef(new Map<Topic, number>());
+  // The tabs scroll across the page's margin, to the edge of the safe area.
+  const pageMargin = isTablet ? SPACING.xxl : SPACING.md;
+
+  useEffect(() => {
+    const centerX = tabCentersRef.current.get(selectedTopic) ?? 0;
+    scrollRef.current?.scrollTo({x: Math.max(0, centerX - width / 2)});
+  }, [selectedTopic, width]);
+
   return (
     <ScrollView
+      ref={scrollRef}
       horizontal
       role="tablist"
       showsHorizontalScrollIndicator={false}
-      style={styles.scrollView}
-      contentContainerStyle={styles.tabs}>
+      style={[styles.scrollView, {marginHorizontal: -pageMargin}]}
+      contentContainerStyle={[styles.tabs, {paddingHorizontal: pageMargin}]}>
       {RECORDABLE_TOPICS.map(topic => (
-        <CardButton
+        <View
           key={topic.id}
-          role="tab"
-          label={topic.title}
-          isSelected={topic === selectedTopic}
-          onPress={() => onSelect(topic)}
-          tone={topic === selectedTopic ? TONES.teal : TONES.white}
-          radius={RADII.lg}
-          edgeHeight={4}
-          faceStyle={styles.face}>
-          <Picture imageId={topic.imageId} size={28} />
-          <AppText variant="heading" size={17} color={COLORS.textOnTone}>
-            {topic.title}
-          </AppText>
-        </CardButton>
+          onLayout={({nativeEvent: {layout}}) =>
+            tabCentersRef.current.set(topic, layout.x + layout.width / 2)
+          }>
+          <CardButton
+            role="tab"
+            label={topic.title}
+            isSelected={topic === selectedTopic}
+            onPress={() => onSelect(topic)}
+            tone={topic === selectedTopic ? TONES.teal : TONES.white}
+            radius={RADII.lg}
+            edgeHeight={4}
+            faceStyle={styles.face}>
+            <Picture imageId={topic.imageId} size={isTablet ? 28 : 22} />
+            <AppText
+              variant="heading"
+              size={isTablet ? 17 : 16}
+              color={COLORS.textOnTone}>
+              {topic.title}
+            </AppText>
+          </CardButton>
+        </View>
       ))}
     </ScrollView>
   );
@@ -46,13 +67,12 @@ export function TopicTabs({
 
 const styles = StyleSheet.create({
   // The negative margin offsets the padding that keeps shadows from clipping.
-  scrollView: {flexGrow: 0, flexShrink: 0, margin: -SPACING.md},
-  tabs: {gap: SPACING.sm, padding: SPACING.md},
+  scrollView: {flexGrow: 0, flexShrink: 0, marginVertical: -SPACING.md},
+  tabs: {gap: SPACING.sm, paddingVertical: SPACING.md},
   face: {
     flexDirection: 'row',
-    gap: SPACING.sm,
+    gap: 6,
     minHeight: 46,
-    paddingLeft: SPACING.md,
-    paddingRight: SPACING.lg,
+    paddingHorizontal: SPACING.md,
   },
 });
