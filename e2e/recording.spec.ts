@@ -1,0 +1,103 @@
+import {expect, test} from '@playwright/test';
+import {getButton, openGame} from './childActions';
+import {addChild, passGate} from './parentActions';
+
+/** Runs in the page. Logs each audio element that plays to its end. */
+function installPlaybackLog() {
+  window.endedPlaybacks = [];
+  const {play} = HTMLMediaElement.prototype;
+  HTMLMediaElement.prototype.play = function () {
+    const logPlayback = () =>
+      window.endedPlaybacks.push({
+        url: this.src,
+        durationSec: this.currentTime,
+      });
+    this.addEventListener('ended', logPlayback, {capture: true});
+    return play.call(this);
+  };
+}
+
+async function waitForPlayback(page, urlPart) {
+  const playback = await page.waitForFunction(
+    part => window.endedPlaybacks.find(({url}) => url.includes(part)),
+    urlPart,
+  );
+  return playback.jsonValue();
+}
+
+async function openRecorder(page) {
+  await passGate(page);
+  await getButton(page, 'Voice recordings').click();
+}
+
+/** Records the selected item until the 5 s limit, and keeps it. */
+async function recordAndKeep(page) {
+  await getButton(page, 'Record').click();
+  await getButton(page, 'Keep').click();
+  await expect(page.getByText('Saved', {exact: true})).toBeVisible();
+}
+
+test.beforeEach(async ({page}) => {
+  await page.addInitScript(installPlaybackLog);
+  await page.goto('/');
+});
+
+test.describe('with the microphone permission', () => {
+  test.use({permissions: ['microphone']});
+
+  test('a kept recording plays in Learn the letters after a reload', async ({
+    page,
+  }) => {
+    await addChild(page, 'Aisha');
+    await openRecorder(page);
+    await recordAndKeep(page);
+
+    await page.reload();
+    await getButton(page, 'Aisha').tap();
+    await openGame(page, 'learn-letters');
+    await getButton(page, 'haa').tap();
+
+    const playback = await waitForPlayback(page, 'blob:');
+    expect(playback.durationSec).toBeGreaterThan(4);
+  });
+
+  test('the bundled clip plays after Delete', async ({page}) => {
+    await openRecorder(page);
+    await recordAndKeep(page);
+
+    await getButton(page, 'Delete').click();
+    await getButton(page, 'Haa, default').waitFor();
+    await getButton(page, 'Play').click();
+
+    const playback = await waitForPlayback(page, 'letter-haa');
+    expect(playback.durationSec).toBeGreaterThan(0.2);
+  });
+});
+
+test('Record without the permission offers the system settings', async ({
+  page,
+}) => {
+  await openRecorder(page);
+
+  await getButton(page, 'Record').click();
+
+  await expect(getButton(page, 'Open Settings')).toBeVisible();
+});
+
+for (const viewport of [
+  {width: 320, height: 568},
+  {width: 568, height: 320},
+]) {
+  test(`the controls are in view at ${viewport.width} x ${viewport.height}`, async ({
+    page,
+  }) => {
+    await openRecorder(page);
+    await page.setViewportSize(viewport);
+
+    await getButton(page, 'Chaviyani, default').click();
+
+    for (const name of ['Close', 'Play', 'Record', 'Delete', 'Keep', 'Next']) {
+      await expect(getButton(page, name)).toBeInViewport({ratio: 0.99});
+    }
+  });
+}
