@@ -1,6 +1,7 @@
 import {act, screen, within} from '@testing-library/react-native';
 import {StyleSheet} from 'react-native';
 import {getByGestureTestId} from 'react-native-gesture-handler/jest-utils';
+import {Path} from 'react-native-svg';
 import {getCenter} from '../domain/geometry';
 import {advanceTime} from './device';
 
@@ -81,5 +82,9 @@ export function readTargets(testID) {
 
 /** Returns the path data that the UI thread has given to an animated Path. */
 export function readLivePathData(testID) {
-  return screen.getByTestId(testID).props.jestAnimatedProps.value.d;
+  // Reanimated gives its test props to the Path component, not to the host element.
+  const path = screen
+    .UNSAFE_getAllByType(Path)
+    .find(element => element.props.testID === testID);
+  return path.props.jestAnimatedProps.value.d;
 }

@@ -37,7 +37,7 @@ export function layoutMatchUpBoard(
   const pictureWidth = Math.min(contentWidth * 0.3, rowHeight * 1.4);
   const wordWidth = Math.min(contentWidth * 0.42, rowHeight * 2.3);
   const cardHeight = Math.min(rowHeight - gap, pictureWidth * 1.2);
-  const knobSize = Math.round(12 + cardHeight * 0.14);
+  const knobSize = Math.round(12 + Math.min(cardHeight, pictureWidth) * 0.13);
 
   function createSlot(
     rowIndex: number,

@@ -6,7 +6,7 @@ import {TRACE_TOLERANCE} from './traceLetters';
 
 /** The part of the stroke box that the canvas shows, in stroke units. */
 const VISIBLE_BOX_SIZE = 92;
-const OUTLINE_WIDTH_UNITS = 12;
+const OUTLINE_WIDTH_UNITS = 11;
 const INK_WIDTH_RATIO = 0.68;
 
 export interface TraceLayout {

@@ -71,11 +71,19 @@ function listRuns(cells, cellCount) {
     }));
 }
 
-export function findCorrectRun({cells, hints}) {
-  const {thaana} = getPicturedWord(hints.find(hint => !hint.isSelected));
-  return listRuns(cells, splitGraphemes(thaana).length).find(
-    run => run.text === thaana,
-  ).path;
+/** Returns {hint, path} for each word that is still hidden. */
+export function listHiddenRuns({cells, hints}) {
+  return hints
+    .filter(hint => !hint.isSelected)
+    .map(hint => {
+      const {thaana} = getPicturedWord(hint);
+      const runs = listRuns(cells, splitGraphemes(thaana).length);
+      return {hint, path: runs.find(run => run.text === thaana).path};
+    });
+}
+
+export function findCorrectRun(board) {
+  return listHiddenRuns(board)[0].path;
 }
 
 export function findWrongRun({cells, hints}) {

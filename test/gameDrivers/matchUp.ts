@@ -12,6 +12,7 @@ const getCorrectPath = () => findCorrectLine(readBoard());
 const getWrongPath = () => findWrongLine(readBoard());
 
 export const matchUpDriver = {
+  readBoard,
   getCorrectPath,
   getWrongPath,
   answerCorrectly: () => dragAlong(getCorrectPath()),

@@ -12,6 +12,7 @@ const getCorrectPath = () => findCorrectRun(readBoard());
 const getWrongPath = () => findWrongRun(readBoard());
 
 export const wordSearchDriver = {
+  readBoard,
   getCorrectPath,
   getWrongPath,
   answerCorrectly: () => dragAlong(getCorrectPath()),

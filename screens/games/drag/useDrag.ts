@@ -10,7 +10,7 @@ import {
   withTiming,
   type SharedValue,
 } from 'react-native-reanimated';
-import {scheduleOnRN, scheduleOnUI} from 'react-native-worklets';
+import {scheduleOnRN} from 'react-native-worklets';
 import {useIsForeground} from '../../../components/hooks/useIsForeground';
 import {useStableCallback} from '../../../components/hooks/useStableCallback';
 import {extendPath, isStationary} from '../../../domain/games/fingerPath';
@@ -65,12 +65,10 @@ export function useDrag({
   const {width, height} = useWindowDimensions();
   const isForeground = useIsForeground();
   useEffect(
-    () => () =>
-      scheduleOnUI(() => {
-        'worklet';
-        trackedTouch.set(null);
-        path.set([]);
-      }),
+    () => () => {
+      trackedTouch.set(null);
+      path.set([]);
+    },
     [height, isForeground, path, trackedTouch, width],
   );
 

@@ -72,7 +72,10 @@ function PictureCardView({
         style={styles.card}>
         <Picture
           imageId={word.contentId}
-          size={Math.min(width, height - EDGE_HEIGHT) * 0.8}
+          size={Math.min(
+            width - knobSize * 1.15,
+            (height - EDGE_HEIGHT) * 0.82,
+          )}
         />
       </Card>
       <Knob slot={slot} size={knobSize} color={tone.base} />
@@ -103,7 +106,7 @@ function WordCardView({
         onPress={() => sound.speak([word.contentId])}
         style={styles.card}>
         <ThaanaText
-          size={Math.min((height - EDGE_HEIGHT) * 0.52, width * 0.3)}
+          size={Math.min((height - EDGE_HEIGHT) * 0.6, width * 0.32)}
           maxWidth={width - knobSize * 1.4}>
           {word.thaana}
         </ThaanaText>

@@ -23,6 +23,12 @@ function formatRopePath(start: Point, end: Point): string {
   return `M${start.x} ${start.y}Q${controlX} ${controlY} ${end.x} ${end.y}`;
 }
 
+/** A line of zero length, which its round caps draw as a circle. */
+function formatKnobPath(center: Point): string {
+  'worklet';
+  return formatPathData([center, center]);
+}
+
 /** Returns the strokes that draw a rope, from back to front: edge, body and twist. */
 function getRopeStrokes(
   tone: Tone,
@@ -90,7 +96,9 @@ export function DraggedRope({
   });
   const knobProps = useAnimatedProps(() => {
     const ends = rope.get();
-    return {d: ends ? formatPathData([ends.end, ends.end]) : ''};
+    return {
+      d: ends ? formatKnobPath(ends.start) + formatKnobPath(ends.end) : '',
+    };
   });
 
   return (
@@ -109,7 +117,7 @@ export function DraggedRope({
           strokeWidth={knobSize * 1.3}
         />
         <AnimatedPath
-          testID="dragged-rope-end"
+          testID="dragged-rope-knobs"
           animatedProps={knobProps}
           stroke={TONES.yellow.edge}
           strokeWidth={knobSize}

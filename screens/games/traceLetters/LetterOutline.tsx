@@ -4,6 +4,7 @@ import {TONES} from '../../../config/theme';
 import type {TraceLayout} from '../../../domain/games/traceLayout';
 import {formatPathData} from '../../../domain/geometry';
 import {LineLayer} from '../drag/LineLayer';
+import {SAND_PALETTE} from './SandTray';
 
 const BORDER_WIDTH = 3;
 
@@ -26,7 +27,7 @@ function LetterOutlineView({
       <Path
         testID="trace-outline"
         d={letterPath}
-        stroke={TONES.sand.edge}
+        stroke={SAND_PALETTE.groove}
         strokeWidth={outlineWidth}
       />
       <Path

@@ -13,7 +13,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import {getRectStyle} from '../../../components/getRectStyle';
 import {IconBadge} from '../../../components/IconBadge';
-import {COLORS, TONES} from '../../../config/theme';
+import {COLORS, RADII, TONES} from '../../../config/theme';
 import {getPathLength, resamplePath} from '../../../domain/games/fingerPath';
 import {getSquareAround} from '../../../domain/games/playAreaLayout';
 import type {Point} from '../../../domain/geometry';
@@ -61,6 +61,32 @@ function GuideArrow({
   );
 }
 
+interface StartPulseProps {
+  head: SharedValue<number>;
+  center: Point;
+  size: number;
+}
+
+/** Spreads from under the start dot. It is all that shows for a stroke that is only a dot. */
+function StartPulse({head, center, size}: StartPulseProps): ReactElement {
+  const animatedStyle = useAnimatedStyle(() => {
+    const progress = Math.min(1, head.get() / TRAIL_LENGTH);
+    return {
+      opacity: 1 - progress * progress,
+      transform: [{scale: 1 + 1.4 * progress}],
+    };
+  });
+  return (
+    <Animated.View
+      style={[
+        styles.pulse,
+        getRectStyle(getSquareAround(center, size)),
+        animatedStyle,
+      ]}
+    />
+  );
+}
+
 interface TraceGuideProps {
   stroke: readonly Point[];
   arrowSize: number;
@@ -84,6 +110,7 @@ function TraceGuideView({stroke, arrowSize}: TraceGuideProps): ReactElement {
 
   return (
     <View testID="trace-guide" style={StyleSheet.absoluteFill}>
+      <StartPulse head={head} center={stroke[0]} size={arrowSize} />
       {points.slice(1).map((end, index) => (
         <GuideArrow
           key={index}
@@ -100,3 +127,7 @@ function TraceGuideView({stroke, arrowSize}: TraceGuideProps): ReactElement {
 
 /** Arrows that run along a stroke in a loop. They instruct, so they ignore Reduce Motion. */
 export const TraceGuide = memo(TraceGuideView);
+
+const styles = StyleSheet.create({
+  pulse: {borderRadius: RADII.round, backgroundColor: TONES.green.base},
+});

@@ -13,6 +13,8 @@ import type {Rect} from '../../../domain/geometry';
 import {AnswerMotion} from '../drag/AnswerMotion';
 import {getCardTone} from '../drag/getCardTone';
 
+const MIN_CAPTION_HEIGHT = 38;
+
 interface HintCardProps {
   word: Word;
   rect: Rect;
@@ -32,7 +34,7 @@ function HintCardView({
   const sound = useSound();
   const [wasPressed, setWasPressed] = useState(false);
   const faceHeight = rect.height - EDGE_HEIGHT;
-  const captionHeight = faceHeight * 0.38;
+  const captionHeight = Math.max(MIN_CAPTION_HEIGHT, faceHeight * 0.4);
   const dotSize = Math.min(faceHeight, rect.width) * 0.085;
 
   function revealWord(): void {
@@ -52,7 +54,7 @@ function HintCardView({
         faceStyle={styles.face}>
         <Picture
           imageId={word.contentId}
-          size={Math.min(faceHeight * 0.55, rect.width * 0.8)}
+          size={Math.min((faceHeight - captionHeight) * 0.88, rect.width * 0.8)}
         />
         <View style={[styles.caption, {height: captionHeight}]}>
           {wasPressed || isFound || isHinted ? (
