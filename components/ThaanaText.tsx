@@ -10,7 +10,7 @@ import {
 } from './thaanaMetrics';
 
 /** The font draws its glyphs this far below the center of the line box. */
-const GLYPH_OFFSET_EM = 0.1;
+const GLYPH_OFFSET_EM = 0.05;
 
 interface ThaanaTextProps extends Omit<AppTextProps, 'variant'> {
   children: string;

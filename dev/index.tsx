@@ -4,6 +4,7 @@ import {App} from '../App';
 import {FONTS} from '../config/theme';
 import {createPreviewServices} from './createPreviewServices';
 import {seedScenario} from './demoScenario';
+import {suppressRetargetedClicks} from './suppressRetargetedClicks';
 
 /** The phone projects link these fonts; a browser has to load them. */
 const FONT_SOURCES = {
@@ -26,4 +27,5 @@ async function startPreview(): Promise<void> {
   registerRootComponent(() => <App services={services} />);
 }
 
+suppressRetargetedClicks();
 startPreview();

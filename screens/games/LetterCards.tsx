@@ -1,58 +1,19 @@
 import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {CardButton} from '../../components/CardButton';
 import {getRectStyle} from '../../components/getRectStyle';
 import {LetterGlyph} from '../../components/LetterGlyph';
 import {Picture} from '../../components/Picture';
 import {ThaanaText} from '../../components/ThaanaText';
-import {getToneAt, RADII} from '../../config/theme';
+import {EDGE_HEIGHT, getToneAt, RADII} from '../../config/theme';
 import type {Letter} from '../../content/letters';
-import type {Rect} from '../../domain/geometry';
+import {splitColumns, splitRows} from '../../domain/boardLayout';
+import {insetRect, type Rect} from '../../domain/geometry';
 
-const MIN_HEIGHT_WITH_CAPTION = 180;
-
-interface CaptionedCardProps {
-  rect: Rect;
-  thaana: string;
-  english: string;
-  highlightedGlyph?: string;
-  renderFigure: (size: number) => ReactElement;
-  onPress: () => void;
-}
-
-function CaptionedCard({
-  rect,
-  thaana,
-  english,
-  highlightedGlyph,
-  renderFigure,
-  onPress,
-}: CaptionedCardProps): ReactElement {
-  const figureSize = Math.min(rect.height * 0.5, rect.width * 0.74);
-  return (
-    <CardButton
-      label={`Hear ${english}`}
-      radius={RADII.lg}
-      style={getRectStyle(rect)}
-      onPress={onPress}>
-      {renderFigure(figureSize)}
-      <ThaanaText
-        size={figureSize * 0.36}
-        maxWidth={rect.width * 0.92}
-        highlightedGlyph={highlightedGlyph}>
-        {thaana}
-      </ThaanaText>
-      {rect.height >= MIN_HEIGHT_WITH_CAPTION && (
-        <AppText
-          size={10 + figureSize * 0.045}
-          align="center"
-          style={{marginTop: figureSize * -0.06}}>
-          {english}
-        </AppText>
-      )}
-    </CardButton>
-  );
-}
+const MIN_TEXT_HEIGHT_WITH_CAPTION = 100;
+/** A card wider than this has its text beside the figure. */
+const MAX_STACKED_ASPECT_RATIO = 1.35;
 
 interface LetterCardProps {
   letter: Letter;
@@ -60,13 +21,76 @@ interface LetterCardProps {
   onPress: () => void;
 }
 
-export function LetterNameCard({
+interface CaptionedCardProps extends LetterCardProps {
+  thaana: string;
+  english: string;
+  highlightedGlyph?: string;
+  renderFigure: (size: number) => ReactElement;
+}
+
+function CaptionedCard({
   letter,
-  ...cardProps
-}: LetterCardProps): ReactElement {
+  rect,
+  thaana,
+  english,
+  highlightedGlyph,
+  renderFigure,
+  onPress,
+}: CaptionedCardProps): ReactElement {
+  const padding = 3 + Math.min(rect.width, rect.height) * 0.02;
+  const face = insetRect(
+    {x: 0, y: 0, width: rect.width, height: rect.height - EDGE_HEIGHT},
+    padding,
+  );
+  const [figureRect, textRect] =
+    rect.width > rect.height * MAX_STACKED_ASPECT_RATIO
+      ? splitColumns(face, 0.54, padding)
+      : splitRows(face, 0.63, 0);
+  const hasCaption = textRect.height >= MIN_TEXT_HEIGHT_WITH_CAPTION;
+  const fontSize = Math.min(
+    textRect.height * (hasCaption ? 0.54 : 0.62),
+    textRect.width * 0.44,
+  );
+
+  return (
+    <CardButton
+      label={`Hear ${english}`}
+      radius={RADII.lg}
+      style={getRectStyle(rect)}
+      onPress={onPress}>
+      <View
+        style={[
+          styles.figure,
+          getRectStyle(figureRect),
+          {backgroundColor: getToneAt(letter.index).tint},
+        ]}>
+        {renderFigure(Math.min(figureRect.width, figureRect.height) * 0.86)}
+      </View>
+      <View style={[styles.text, getRectStyle(textRect)]}>
+        <ThaanaText
+          size={fontSize}
+          maxWidth={textRect.width}
+          highlightedGlyph={highlightedGlyph}>
+          {thaana}
+        </ThaanaText>
+        {hasCaption && (
+          <AppText
+            size={9 + fontSize * 0.11}
+            align="center"
+            style={{marginTop: fontSize * -0.28, marginBottom: fontSize * 0.1}}>
+            {english}
+          </AppText>
+        )}
+      </View>
+    </CardButton>
+  );
+}
+
+export function LetterNameCard(props: LetterCardProps): ReactElement {
+  const {letter} = props;
   return (
     <CaptionedCard
-      {...cardProps}
+      {...props}
       thaana={letter.nameThaana}
       english={letter.nameLatin}
       renderFigure={size => (
@@ -80,18 +104,26 @@ export function LetterNameCard({
   );
 }
 
-export function PictureWordCard({
-  letter,
-  ...cardProps
-}: LetterCardProps): ReactElement {
-  const {thaana, english, contentId} = letter.pictureWord;
+export function PictureWordCard(props: LetterCardProps): ReactElement {
+  const {glyph, pictureWord} = props.letter;
   return (
     <CaptionedCard
-      {...cardProps}
-      thaana={thaana}
-      english={english}
-      highlightedGlyph={letter.glyph}
-      renderFigure={size => <Picture imageId={contentId} size={size} />}
+      {...props}
+      thaana={pictureWord.thaana}
+      english={pictureWord.english}
+      highlightedGlyph={glyph}
+      renderFigure={size => (
+        <Picture imageId={pictureWord.contentId} size={size} />
+      )}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  figure: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADII.md,
+  },
+  text: {justifyContent: 'center'},
+});

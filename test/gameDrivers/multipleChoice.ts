@@ -1,26 +1,30 @@
 import {screen} from '@testing-library/react-native';
-import {LETTERS} from '../../content/letters';
-import {getWordsInCategory} from '../../content/words';
 import {pressElement} from '../device';
+import {CHOICE_SOLVERS, findWordByEnglish} from './choiceSolvers';
+
+function getPromptLabel() {
+  return screen.queryByTestId('prompt')?.props.accessibilityLabel;
+}
 
 export function getPromptWord(category = 'object') {
-  const {accessibilityLabel} = screen.getByTestId('prompt').props;
-  return getWordsInCategory(category).find(
-    word => word.english === accessibilityLabel,
-  );
+  return findWordByEnglish(category, getPromptLabel());
 }
 
-function getNumberWord() {
-  const pictureCount = screen.getAllByTestId('counted-picture').length;
-  return getWordsInCategory('number')[pictureCount - 1];
-}
+function createChoiceDriver(solveItem) {
+  function getRightChoice() {
+    const pictureCount = screen.queryAllByTestId('counted-picture').length;
+    return screen.getByLabelText(
+      solveItem({promptLabel: getPromptLabel(), pictureCount}),
+    );
+  }
 
-function createChoiceDriver(getAnswerLabel) {
-  const getRightChoice = () => screen.getByLabelText(getAnswerLabel());
-  const getWrongChoices = () =>
-    screen
+  function getWrongChoices() {
+    const rightChoice = getRightChoice();
+    return screen
       .getAllByTestId('choice')
-      .filter(choice => choice !== getRightChoice());
+      .filter(choice => choice !== rightChoice);
+  }
+
   return {
     getRightChoice,
     getWrongChoices,
@@ -29,14 +33,8 @@ function createChoiceDriver(getAnswerLabel) {
   };
 }
 
-export const findWordDriver = createChoiceDriver(() => getPromptWord().thaana);
-export const firstLetterDriver = createChoiceDriver(
-  () => LETTERS[getPromptWord().firstLetterIndex].nameLatin,
-);
-export const countDriver = createChoiceDriver(() => getNumberWord().thaana);
-export const coloursDriver = createChoiceDriver(
-  () => getPromptWord('colour').thaana,
-);
-export const shapesDriver = createChoiceDriver(
-  () => getPromptWord('shape').thaana,
-);
+export const findWordDriver = createChoiceDriver(CHOICE_SOLVERS.findWord);
+export const firstLetterDriver = createChoiceDriver(CHOICE_SOLVERS.firstLetter);
+export const countDriver = createChoiceDriver(CHOICE_SOLVERS.count);
+export const coloursDriver = createChoiceDriver(CHOICE_SOLVERS.colours);
+export const shapesDriver = createChoiceDriver(CHOICE_SOLVERS.shapes);

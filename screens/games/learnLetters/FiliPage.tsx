@@ -1,11 +1,12 @@
 import {memo, useMemo, useState, type ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
 import {AppText} from '../../../components/AppText';
 import {CardButton} from '../../../components/CardButton';
 import {getRectStyle} from '../../../components/getRectStyle';
 import {useScreenMetrics} from '../../../components/hooks/useScreenMetrics';
 import {useStableCallback} from '../../../components/hooks/useStableCallback';
 import {ThaanaText} from '../../../components/ThaanaText';
-import {COLORS, getToneAt, TONES} from '../../../config/theme';
+import {COLORS, getToneAt, SPACING, TONES} from '../../../config/theme';
 import {getSyllableClipId} from '../../../content/clips';
 import type {Letter} from '../../../content/letters';
 import {FILI} from '../../../content/orthography';
@@ -33,21 +34,21 @@ function FiliTileView({
 }: FiliTileProps): ReactElement {
   // A short vowel and its long form share a tone.
   const tone = getToneAt(Math.floor(filiIndex / 2));
-  const fontSize = Math.min(rect.height * 0.46, rect.width * 0.6);
+  const fontSize = Math.min(rect.height * 0.52, rect.width * 0.8);
   return (
     <CardButton
       label={syllable}
       isSelected={isActive}
-      tone={isActive ? TONES.yellow : {...TONES.white, edge: tone.base}}
+      tone={
+        isActive ? TONES.yellow : {...tone, base: tone.tint, edge: tone.base}
+      }
       style={getRectStyle(rect)}
+      faceStyle={styles.face}
       onPress={() => onPress(filiIndex)}>
       <ThaanaText size={fontSize} color={isActive ? COLORS.text : tone.text}>
         {syllable}
       </ThaanaText>
-      <AppText
-        size={8 + fontSize * 0.12}
-        align="center"
-        style={{marginTop: fontSize * -0.24}}>
+      <AppText size={8 + fontSize * 0.07} align="center" style={styles.name}>
         {FILI[filiIndex].name}
       </AppText>
     </CardButton>
@@ -81,9 +82,9 @@ export function FiliPage({
     () =>
       layoutGrid(FILI.length, tileArea, {
         gap: gap * 0.8,
-        columnCounts: [2, 5],
-        minAspectRatio: 0.7,
-        maxAspectRatio: 2.2,
+        columnCounts: [4, 5],
+        minAspectRatio: 0.6,
+        maxAspectRatio: 1.3,
       }),
     [gap, tileArea],
   );
@@ -137,3 +138,8 @@ export function FiliPage({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  face: {paddingBottom: SPACING.md},
+  name: {position: 'absolute', left: 0, right: 0, bottom: SPACING.xs},
+});

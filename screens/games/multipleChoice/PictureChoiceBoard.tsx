@@ -1,8 +1,10 @@
 import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useScreenMetrics} from '../../../components/hooks/useScreenMetrics';
+import {IconBadge} from '../../../components/IconBadge';
 import {PopIn} from '../../../components/motion/PopIn';
 import {ThaanaText} from '../../../components/ThaanaText';
+import {COLORS, TONES} from '../../../config/theme';
 import type {EffectClipId} from '../../../content/clips';
 import type {Word} from '../../../content/words';
 import {splitRows} from '../../../domain/boardLayout';
@@ -37,7 +39,7 @@ export function PictureChoiceBoard({
   );
   const promptRect = centerRect(
     {
-      width: Math.min(promptArea.width - gap, promptArea.height * 3.4),
+      width: Math.min(promptArea.width - gap, promptArea.height * 3),
       height: promptArea.height,
     },
     promptArea,
@@ -45,15 +47,22 @@ export function PictureChoiceBoard({
   const solutionSize = promptRect.height * 0.62;
 
   function renderPrompt(isSolved: boolean): ReactElement {
-    const textWidth = promptRect.width * 0.88 - (isSolved ? solutionSize : 0);
+    const textWidth = promptRect.width * 0.88 - solutionSize;
     return (
       <PromptCard word={item.answer} rect={promptRect}>
         <View style={styles.row}>
-          {isSolved && (
+          {isSolved ? (
             <PopIn initialScale={0.2}>{renderSolution(solutionSize)}</PopIn>
+          ) : (
+            <IconBadge
+              icon="help"
+              size={solutionSize}
+              backgroundColor={TONES.white.tint}
+              color={COLORS.textSecondary}
+            />
           )}
           <View style={{width: textWidth}}>
-            <ThaanaText size={promptRect.height * 0.54} maxWidth={textWidth}>
+            <ThaanaText size={promptRect.height * 0.58} maxWidth={textWidth}>
               {item.answer.thaana}
             </ThaanaText>
           </View>

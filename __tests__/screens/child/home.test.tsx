@@ -1,0 +1,68 @@
+import {screen} from '@testing-library/react-native';
+import {PHRASES} from '../../../content/phrases';
+import {GAME_IDS} from '../../../domain/types';
+import {
+  ITEM_TRANSITION_MS,
+  playToReward,
+  renderGame,
+  renderHome,
+} from '../../../test/childActions';
+import {advanceTime, pressAndroidBack, pressButton} from '../../../test/device';
+import {GAME_DRIVERS} from '../../../test/gameDrivers';
+
+test('shows a tile for each of the 12 games', async () => {
+  await renderHome();
+
+  const tiles = GAME_IDS.flatMap(gameId =>
+    screen.queryAllByLabelText(PHRASES[gameId].english),
+  );
+
+  expect(tiles).toHaveLength(12);
+});
+
+test.each([
+  ['the back arrow', () => pressButton('Back')],
+  ['Android back', pressAndroidBack],
+])('%s returns to the picker', async (_name, goBack) => {
+  await renderHome();
+
+  await goBack();
+
+  expect(screen.getByText('Who is playing?')).toBeOnTheScreen();
+});
+
+describe('Play', () => {
+  /** Identifies the game by the title that it speaks first. */
+  async function playAnnouncedGame(audio, buttonName) {
+    audio.clearPlayed();
+    await pressButton(buttonName);
+    await advanceTime(ITEM_TRANSITION_MS);
+    const gameId = audio.getPlayedClipIds('speech')[0].replace('phrase-', '');
+    await playToReward(GAME_DRIVERS[gameId]);
+    return gameId;
+  }
+
+  test('leads a new child to meet letters, trace them and use them', async () => {
+    const {audio} = await renderHome();
+
+    const gameIds = [await playAnnouncedGame(audio, 'Play')];
+    while (screen.queryByLabelText('Next')) {
+      gameIds.push(await playAnnouncedGame(audio, 'Next'));
+    }
+
+    expect(gameIds).toEqual([
+      'learn-letters',
+      'trace-letters',
+      expect.stringMatching(/letter-bubbles|first-letter/),
+      expect.stringMatching(/find-word|memory-match/),
+    ]);
+  });
+
+  test('offers no Next after a game opened from its tile', async () => {
+    await renderGame('shapes');
+
+    await playToReward(GAME_DRIVERS.shapes);
+
+    expect(screen.queryByLabelText('Next')).toBeNull();
+  });
+});
