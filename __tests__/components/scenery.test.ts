@@ -69,7 +69,7 @@ test('a ground strip under 48 pt holds no sprites', () => {
   ).toEqual([]);
 });
 
-test('the top bar of a portrait phone holds no sky pictures', () => {
+test('the top bar of a phone holds no sky pictures', () => {
   expect(
     layOutSkyImages(SCENES.lagoon, {
       x: 0,
@@ -80,9 +80,19 @@ test('the top bar of a portrait phone holds no sky pictures', () => {
   ).toEqual([]);
 });
 
-test('the night scene keeps its moon on a portrait phone', () => {
+test('the top bar of a tablet holds a sky picture in each gap', () => {
   expect(
-    layOutSkyImages(SCENES.night, {x: 0, y: 10, width: 390, height: 48}),
+    layOutSkyImages(
+      SCENES.lagoon,
+      {x: 0, y: 20, width: 1180, height: 68},
+      true,
+    ),
+  ).toHaveLength(2);
+});
+
+test('the night scene keeps its moon on a phone', () => {
+  expect(
+    layOutSkyImages(SCENES.night, {x: 0, y: 10, width: 390, height: 48}, false),
   ).toHaveLength(1);
 });
 

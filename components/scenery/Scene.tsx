@@ -27,7 +27,7 @@ function SceneView({sceneId, groundHeight}: SceneProps): ReactElement {
     height: screen.targetSize,
   };
   const images = [
-    ...layOutSkyImages(scene, topBar),
+    ...layOutSkyImages(scene, topBar, screen.isTablet),
     ...layOutGroundSprites(scene.groundSprites, screen, groundHeight),
   ];
 

@@ -53,8 +53,8 @@ export const SEA_SCENES = {
   sky: {
     backgroundColors: ['#8FD0FF', '#C4E4FF', '#E6E0FF'],
     bands: [
-      {edge: 'scallop', level: 1.3, color: '#DFEAFF'},
-      {edge: 'scallop', level: 1.13, color: '#F3F5FF'},
+      {edge: 'scallop', level: 1.3, color: '#D2DDFF'},
+      {edge: 'scallop', level: 1.13, color: '#E6E4FF'},
       {edge: 'flat', level: 0.62, color: '#A5DCFA'},
       {edge: 'ripple', level: 0.3, color: '#83CDF6'},
     ],

@@ -6,18 +6,18 @@ import type {SceneDefinition, Sprite} from './types';
 export const MIN_GROUND_HEIGHT = 48;
 
 /** Sprites stop growing with a strip that is too narrow to hold them. */
-const MIN_STRIP_ASPECT_RATIO = 4.2;
+const MIN_STRIP_ASPECT_RATIO = 4.6;
 
 // Multiples of the height of the ground strip.
 const MASCOT_MARGIN = 0.4;
 const MIN_SPRITE_GAP = 0.14;
 
-/** On a narrower screen the controls fill the top bar. */
-const MIN_SKY_WIDTH = 700;
 const OPEN_SKY_SCALE = 1.5;
 const SKY_ASPECT_RATIO = 1.8;
-/** Centers of the two gaps in the top bar, as fractions of its width. */
-const SKY_CENTERS = [0.185, 0.815];
+
+// The two gaps in the top bar, as fractions of its width.
+const SKY_GAP_WIDTH = 0.09;
+const SKY_CENTERS = [0.165, 0.835];
 
 interface PlacedImage extends Rect {
   imageId: string;
@@ -75,11 +75,18 @@ export function layOutGroundSprites(
 export function layOutSkyImages(
   {skyImageIds = [], hasOpenSky}: SceneDefinition,
   topBar: Rect,
+  isTablet: boolean,
 ): PlacedImage[] {
-  if (!hasOpenSky && topBar.width < MIN_SKY_WIDTH) {
+  // On a phone, the controls or the board fill the top bar.
+  if (!hasOpenSky && !isTablet) {
     return [];
   }
-  const height = topBar.height * (hasOpenSky ? OPEN_SKY_SCALE : 1);
+  const height = hasOpenSky
+    ? topBar.height * OPEN_SKY_SCALE
+    : Math.min(
+        topBar.height,
+        (topBar.width * SKY_GAP_WIDTH) / SKY_ASPECT_RATIO,
+      );
   const width = height * SKY_ASPECT_RATIO;
   return skyImageIds.map((imageId, index) => ({
     imageId,
