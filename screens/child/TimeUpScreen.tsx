@@ -3,12 +3,13 @@ import {noop} from 'es-toolkit/function';
 import {useEffect, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useScreenMetrics} from '../../components/hooks/useScreenMetrics';
+import {Icon} from '../../components/Icon';
 import {Bobbing} from '../../components/motion/Bobbing';
 import {PhraseLabel} from '../../components/PhraseLabel';
 import {Picture} from '../../components/Picture';
 import {RoundButton} from '../../components/RoundButton';
 import {Scene} from '../../components/scenery/Scene';
-import {TONES} from '../../config/theme';
+import {SPACING, TONES} from '../../config/theme';
 import {getPhraseClipId} from '../../content/clips';
 import {useSound} from '../../contexts/SoundContext';
 import type {ScreenProps} from '../routes';
@@ -17,7 +18,7 @@ export function TimeUpScreen({navigation}: ScreenProps<'Home'>): ReactElement {
   const {width, height, insets, isTablet, targetSize, gap} = useScreenMetrics();
   const {speak, stopSpeech} = useSound();
   const isFocused = useIsFocused();
-  const dolphinSize = Math.min(width * 0.7, height * 0.46);
+  const dolphinSize = Math.min(width * 0.6, height * 0.42);
 
   // Android back does nothing here.
   usePreventRemove(isFocused, noop);
@@ -41,6 +42,13 @@ export function TimeUpScreen({navigation}: ScreenProps<'Home'>): ReactElement {
       />
       <Bobbing amplitude={dolphinSize * 0.02} periodMs={5000}>
         <Picture imageId="art-dolphin-asleep" size={dolphinSize} />
+        <View style={styles.sleepIcon}>
+          <Icon
+            name="sleep"
+            size={Math.round(dolphinSize * 0.2)}
+            color={TONES.sand.base}
+          />
+        </View>
       </Bobbing>
       <RoundButton
         label="Grown-ups"
@@ -57,6 +65,12 @@ export function TimeUpScreen({navigation}: ScreenProps<'Home'>): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  screen: {flex: 1, alignItems: 'center', justifyContent: 'center'},
+  screen: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.lg,
+  },
+  sleepIcon: {position: 'absolute', top: '2%', left: '-8%'},
   gateButton: {position: 'absolute'},
 });

@@ -92,7 +92,7 @@ export function ChildEditorScreen({
             {isTablet && isLandscape && (
               <AvatarPreview
                 control={form.control}
-                size={childId ? 130 : 230}
+                size={childId ? 110 : 210}
               />
             )}
             <DailyLimitField control={form.control} />

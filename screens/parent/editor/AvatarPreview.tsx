@@ -9,7 +9,7 @@ import {RADII, SPACING, TONES} from '../../../config/theme';
 import {getAvatarWord} from '../../../content/avatars';
 import type {ChildProfile} from '../../../domain/types';
 
-const LABEL_WIDTH = 220;
+const LABEL_WIDTH = 180;
 
 interface AvatarPreviewProps {
   control: Control<ChildProfile>;

@@ -55,11 +55,9 @@ export function ChildCard({
       <Avatar avatarId={child.avatarId} size={isTablet ? 80 : 56} />
       <View style={styles.column}>
         <View style={styles.row}>
-          <ChildName
-            name={child.name}
-            size={isTablet ? 24 : 19}
-            style={styles.name}
-          />
+          <View style={styles.column}>
+            <ChildName name={child.name} size={isTablet ? 24 : 19} />
+          </View>
           <StarCount count={child.stars} size={isTablet ? 19 : 16} />
         </View>
         <View style={styles.usageRow}>
@@ -80,7 +78,6 @@ const styles = StyleSheet.create({
   tabletCard: {gap: SPACING.lg, minHeight: 124},
   row: {flexDirection: 'row', alignItems: 'center', gap: SPACING.sm},
   column: {flex: 1, gap: SPACING.xs},
-  name: {flex: 1},
   usageRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',
