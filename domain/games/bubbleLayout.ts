@@ -7,7 +7,8 @@ const LANDSCAPE_COLUMN_ORDER = [1, 3, 0, 2];
 const PORTRAIT_COLUMN_ORDER = [1, 2, 0];
 
 /** Bubble diameter as a fraction of the side of a square with the field's area. */
-const DIAMETER_RATIO = 0.225;
+const DIAMETER_RATIO = 0.195;
+const MIN_PREFERRED_DIAMETER = 72;
 /** Side of the target card as a fraction of the board's longer side. */
 const TARGET_CARD_RATIO = 0.17;
 const SWAY_RADIANS_PER_POSITION = 0.9;
@@ -39,8 +40,12 @@ export function layoutBubbles(
     ? LANDSCAPE_COLUMN_ORDER
     : PORTRAIT_COLUMN_ORDER;
   const columnCount = columnOrder.length;
-  const diameter = Math.min(
+  const preferredDiameter = Math.max(
+    MIN_PREFERRED_DIAMETER,
     Math.sqrt(field.width * field.height) * DIAMETER_RATIO,
+  );
+  const diameter = Math.min(
+    preferredDiameter,
     // These two limits keep a bubble off the next column and off the next bubble in its own.
     field.width / columnCount,
     (field.height * columnCount) / (VISIBLE_LENGTH + columnCount),

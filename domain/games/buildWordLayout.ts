@@ -4,7 +4,7 @@ import {layoutGrid} from '../gridLayout';
 
 /** The dhoni drawing and its landmarks, in the units of its view box. */
 export const DHONI_VIEW_BOX: Size = {width: 1000, height: 900};
-const SAIL_PICTURE: Rect = {x: 355, y: 112, width: 340, height: 340};
+const SAIL_PICTURE: Rect = {x: 345, y: 112, width: 326, height: 326};
 const CARGO_AREA: Rect = {x: 180, y: 520, width: 710, height: 190};
 const SLOT_GAP = 10;
 

@@ -1,9 +1,6 @@
-import {chunk, partition, shuffle, uniqWith} from 'es-toolkit/array';
-import {
-  haveSimilarShape,
-  haveSimilarSound,
-} from '../../content/confusableLetters';
-import {LETTERS, type Letter} from '../../content/letters';
+import {chunk, shuffle} from 'es-toolkit/array';
+import type {Letter} from '../../content/letters';
+import {selectDistractorLetters} from '../letterSelection';
 import type {Difficulty} from '../types';
 
 export const TARGET_POP_COUNT = 8;
@@ -17,27 +14,15 @@ export interface BubblesItem {
   letters: readonly Letter[];
 }
 
-function listDistractors(target: Letter, difficulty: Difficulty): Letter[] {
-  const [lookAlikes, otherLetters] = partition(
-    shuffle(LETTERS).filter(
-      letter => letter !== target && !haveSimilarSound(letter, target),
-    ),
-    letter => haveSimilarShape(letter, target),
-  );
-  return uniqWith(
-    difficulty === 'hard' ? [...lookAlikes, ...otherLetters] : otherLetters,
-    haveSimilarSound,
-  );
-}
-
 export function generateBubblesRound(
   [target]: readonly Letter[],
   difficulty: Difficulty,
 ): BubblesItem[] {
   const distractorCount = BUBBLE_COUNT - BUBBLE_COUNT / GROUP_SIZE;
-  const distractors = listDistractors(target, difficulty).slice(
-    0,
+  const distractors = selectDistractorLetters(
+    target,
     distractorCount,
+    difficulty,
   );
   const letters = chunk(shuffle(distractors), GROUP_SIZE - 1).flatMap(group =>
     shuffle([target, ...group]),

@@ -22,7 +22,7 @@ export interface MemoryState {
   seenCards: readonly MemoryCard[];
 }
 
-export type CardStatus = 'faceDown' | 'open' | 'matched';
+export type CardStatus = 'faceDown' | 'open' | 'mismatched' | 'matched';
 
 interface FlipResult {
   state: MemoryState;
@@ -59,7 +59,10 @@ export function getCardStatus(
   if (state.matchedWords.includes(card.word)) {
     return 'matched';
   }
-  return state.openCards.includes(card) ? 'open' : 'faceDown';
+  if (!state.openCards.includes(card)) {
+    return 'faceDown';
+  }
+  return hasMismatch(state) ? 'mismatched' : 'open';
 }
 
 export function hasMismatch(state: MemoryState): boolean {

@@ -9,7 +9,7 @@ import {Sparkles} from '../../../components/motion/Sparkles';
 import {useFeedbackMotion} from '../../../components/motion/useFeedbackMotion';
 import {Picture} from '../../../components/Picture';
 import {TapTarget} from '../../../components/TapTarget';
-import {TONES} from '../../../config/theme';
+import {COLORS, TONES} from '../../../config/theme';
 import type {Word} from '../../../content/words';
 import type {BuildWordLayout} from '../../../domain/games/buildWordLayout';
 import {DhoniDrawing} from './DhoniDrawing';
@@ -90,8 +90,8 @@ const styles = StyleSheet.create({
   slot: {
     borderWidth: 3,
     borderStyle: 'dashed',
-    borderColor: PALETTE.rope,
-    backgroundColor: TONES.white.tint,
+    borderColor: COLORS.card,
+    backgroundColor: PALETTE.emptySlot,
   },
   nextSlot: {
     borderColor: TONES.orange.edge,

@@ -28,6 +28,8 @@ function Sail(): ReactElement {
       <Path
         d="M300 80H780C752 200 756 380 806 498Q540 462 282 498C214 370 226 190 300 80Z"
         fill={PALETTE.sail}
+        stroke={TONES.sand.edge}
+        strokeWidth={8}
       />
       <Path
         d="M742 80H780C752 200 756 380 806 498L758 492C708 370 708 200 742 80Z"
@@ -54,7 +56,10 @@ function Sail(): ReactElement {
 function Hull(): ReactElement {
   return (
     <>
-      <Path d="M940 650L972 628L992 850H900Z" fill={PALETTE.darkWood} />
+      <Path
+        d="M940 650L972 628L988 846L945 858L900 848Z"
+        fill={PALETTE.darkWood}
+      />
       <Path
         d="M964 640L960 596L912 584"
         stroke={PALETTE.darkWood}

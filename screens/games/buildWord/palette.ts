@@ -7,5 +7,6 @@ export const PALETTE = {
   rope: '#C9A67F',
   sail: '#FFFBF0',
   sailShade: '#FBE5B8',
+  emptySlot: '#BDEAF3',
   wake: '#4DBBD9',
 } as const;

@@ -1,5 +1,4 @@
 import {useMemo, useRef, type ReactElement} from 'react';
-import {useIsForeground} from '../../../components/hooks/useIsForeground';
 import {useLatestState} from '../../../components/hooks/useLatestState';
 import {useScreenMetrics} from '../../../components/hooks/useScreenMetrics';
 import {useStableCallback} from '../../../components/hooks/useStableCallback';
@@ -21,23 +20,17 @@ import {useStreamOffset} from './useStreamOffset';
 export function LetterBubblesBoard({
   item,
   size,
-  isLocked,
   isHintVisible,
   onAnswer,
   onItemComplete,
 }: BoardProps<BubblesItem>): ReactElement {
   const {target, letters} = item;
   const sound = useSound();
-  const isForeground = useIsForeground();
   const {gap} = useScreenMetrics();
   const layout = useMemo(() => layoutBubbles(size, gap), [gap, size]);
   const targetIndexes = useMemo(() => listTargetIndexes(item), [item]);
   const [pops, setPops, getPops] = useLatestState<readonly Pop[]>([]);
-  const streamOffset = useStreamOffset(
-    targetIndexes,
-    pops,
-    isForeground && !isLocked,
-  );
+  const streamOffset = useStreamOffset(targetIndexes, pops);
   const hasTappedDistractorRef = useRef(false);
 
   const handleBubblePress = useStableCallback((bubbleIndex: number) => {

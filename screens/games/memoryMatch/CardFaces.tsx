@@ -63,7 +63,7 @@ export function CardFront({
       {card.face === 'picture' ? (
         <Picture imageId={card.word.contentId} size={side * 0.7} />
       ) : (
-        <ThaanaText size={side * 0.36} maxWidth={size.width - 3 * borderWidth}>
+        <ThaanaText size={side * 0.42} maxWidth={size.width - 3 * borderWidth}>
           {card.word.thaana}
         </ThaanaText>
       )}

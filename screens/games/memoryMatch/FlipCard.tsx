@@ -56,12 +56,14 @@ function FlipCardView({
     ],
   }));
 
-  const {motionStyle, playSpring} = useFeedbackMotion(1.12);
+  const {motionStyle, playShake, playSpring} = useFeedbackMotion(1.12);
   useEffect(() => {
-    if (isMatched) {
+    if (status === 'matched') {
       playSpring();
+    } else if (status === 'mismatched') {
+      playShake();
     }
-  }, [isMatched, playSpring]);
+  }, [playShake, playSpring, status]);
 
   return (
     <Animated.View

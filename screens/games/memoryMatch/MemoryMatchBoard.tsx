@@ -36,15 +36,15 @@ export function MemoryMatchBoard({
   const sound = useSound();
   const {gap} = useScreenMetrics();
   const [state, setState, getState] = useLatestState(INITIAL_MEMORY_STATE);
-  const rects = useMemo(() => {
-    const bounds = {x: 0, y: 0, ...size};
-    const columnCounts = [countPairs(item), 2];
-    return layoutGrid(item.cards.length, bounds, {
-      ...CARD_SHAPE,
-      gap,
-      columnCounts,
-    });
-  }, [gap, item, size]);
+  const rects = useMemo(
+    () =>
+      layoutGrid(
+        item.cards.length,
+        {x: 0, y: 0, ...size},
+        {...CARD_SHAPE, gap},
+      ),
+    [gap, item, size],
+  );
 
   useForegroundTimeout(
     () => setState(closeOpenCards(getState())),
