@@ -1,6 +1,5 @@
 import {
   createContext,
-  useContext,
   useMemo,
   useState,
   type ReactElement,
@@ -10,6 +9,7 @@ import uuid from 'react-native-uuid';
 import type {Child, ChildProfile} from '../domain/types';
 import * as childRepository from '../storage/childRepository';
 import {useServices} from './ServicesContext';
+import {useRequiredContext} from './useRequiredContext';
 import {useStorageWrite} from './useStorageWrite';
 
 /** A write changes the list only once it is saved, and then resolves to true. */
@@ -102,9 +102,5 @@ export function ChildrenProvider({
 }
 
 export function useChildren(): ChildrenContextValue {
-  const value = useContext(ChildrenContext);
-  if (!value) {
-    throw new Error('useChildren requires a ChildrenProvider ancestor');
-  }
-  return value;
+  return useRequiredContext(ChildrenContext);
 }

@@ -1,6 +1,5 @@
 import {
   createContext,
-  useContext,
   useMemo,
   useRef,
   useState,
@@ -25,6 +24,7 @@ import {saveCompletedRound} from '../storage/saveCompletedRound';
 import {useChildren} from './ChildrenContext';
 import {useServices} from './ServicesContext';
 import {useToast} from './ToastContext';
+import {useRequiredContext} from './useRequiredContext';
 import {useStorageWrite} from './useStorageWrite';
 
 /** No action rejects. Each applies to the child that was loaded last. */
@@ -103,9 +103,5 @@ export function ProgressProvider({children}: PropsWithChildren): ReactElement {
 }
 
 export function useProgress(): ProgressContextValue {
-  const value = useContext(ProgressContext);
-  if (!value) {
-    throw new Error('useProgress requires a ProgressProvider ancestor');
-  }
-  return value;
+  return useRequiredContext(ProgressContext);
 }

@@ -1,5 +1,6 @@
 import {LETTERS, type Letter} from '../content/letters';
 import {getWordsInCategory, type Word} from '../content/words';
+import {INITIAL_LETTERS} from '../domain/games/firstLetter';
 import {getStarsEarned, ITEMS_PER_ROUND} from '../domain/roundReducer';
 import {prioritizeCandidates} from '../domain/scheduler';
 import type {GameId} from '../domain/types';
@@ -14,7 +15,7 @@ import {saveCompletedRound} from '../storage/saveCompletedRound';
 const POOLS: Partial<Record<GameId, readonly (Letter | Word)[]>> = {
   'learn-letters': [],
   'trace-letters': [],
-  'first-letter': LETTERS.filter(letter => letter.nameLatin !== 'shaviyani'),
+  'first-letter': INITIAL_LETTERS,
   'letter-bubbles': LETTERS,
   count: getWordsInCategory('number'),
   colours: getWordsInCategory('colour'),

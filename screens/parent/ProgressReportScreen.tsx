@@ -64,7 +64,7 @@ function ReportContent({
       <ReportMessage
         imageId="word-dhoni"
         title="No games played yet"
-        message="Start with Learn the letters together. Letters, words and play time will show here.">
+        message="Start with Learn the letters together. Progress will show up here.">
         <Button label="Back to the menu" onPress={onBack} />
       </ReportMessage>
     );
