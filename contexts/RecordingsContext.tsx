@@ -9,8 +9,12 @@ import {
   type ReactNode,
 } from 'react';
 import type {Recording} from '../domain/types';
-import type {AudioService} from '../services/types';
-import {deleteRecording, saveRecording} from '../storage/recordingRepository';
+import type {AudioService, Database} from '../services/types';
+import {
+  deleteRecording,
+  listRecordings,
+  saveRecording,
+} from '../storage/recordingRepository';
 import {useServices} from './ServicesContext';
 import {useRequiredContext} from './useRequiredContext';
 import {useStorageWrite} from './useStorageWrite';
@@ -34,8 +38,9 @@ const RecordingsContext = createContext<RecordingsContextValue | null>(null);
 /** A file has no row when the app was killed before Keep, or a delete failed. */
 async function deleteOrphanedFiles(
   audio: AudioService,
-  recordings: readonly Recording[],
+  database: Database,
 ): Promise<void> {
+  const recordings = await listRecordings(database);
   const savedPaths = recordings.map(recording => recording.filePath);
   const orphanedPaths = difference(await audio.listFiles(), savedPaths);
   await Promise.all(orphanedPaths.map(filePath => audio.delete(filePath)));
@@ -50,8 +55,8 @@ export function RecordingsProvider({
   const [rows, setRows] = useState(initialRecordings);
 
   useEffect(() => {
-    deleteOrphanedFiles(audio, initialRecordings).catch(noop);
-  }, [audio, initialRecordings]);
+    deleteOrphanedFiles(audio, database).catch(noop);
+  }, [audio, database]);
 
   const value = useMemo((): RecordingsContextValue => {
     const recordings = new Map(rows.map(row => [row.contentId, row]));

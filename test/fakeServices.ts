@@ -1,7 +1,7 @@
 import {createFakeAudio} from './fakeAudio';
 import {createFakeDatabase} from './fakeDatabase';
 
-export function createFakeKeyValueStore() {
+function createFakeKeyValueStore() {
   function assertWritable(key) {
     if (store.failWrites) {
       throw new Error(`Cannot write key "${key}": failWrites is true`);

@@ -3,13 +3,13 @@ import type {AudioChannel, AudioService, AudioSource} from '../types';
 
 /** Above the longest source of each channel; the end event is not reliable. */
 const PLAYBACK_TIMEOUT_MS: Record<AudioChannel, number> = {
-  music: 180_000,
+  music: 60_000,
   speech: 7_000,
   feedback: 2_500,
   effect: 3_000,
 };
 
-export type PlaybackResult = 'ended' | 'failed' | 'interrupted';
+type PlaybackResult = 'ended' | 'failed' | 'interrupted';
 
 export interface PlaybackChannel {
   /** Replaces the current source. Never rejects; a timeout counts as 'ended'. */
