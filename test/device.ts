@@ -7,6 +7,8 @@ export const PHONE_SIZE = {width: 390, height: 844};
 /** React renders between steps, so that a timer can start the next one. */
 const TIME_STEP_MS = 100;
 
+const FRAME_DURATION_MS = 16;
+
 const appStateListeners = new Set();
 const backListeners = new Set();
 
@@ -22,6 +24,9 @@ export function setWindowSize(size) {
 
 /** Simulates a tablet with the app in the foreground. */
 export function installDevice() {
+  // The worklets mock would run an animation frame every millisecond.
+  global.requestAnimationFrame = callback =>
+    setTimeout(() => callback(performance.now()), FRAME_DURATION_MS);
   AppState.currentState = 'active';
   AppState.addEventListener = (_type, listener) =>
     addListener(appStateListeners, listener);
