@@ -14,6 +14,8 @@ export interface ReleaseBundle {
 const HERMESC_DIRECTORY =
   process.platform === 'darwin' ? 'osx-bin' : 'linux64-bin';
 const HERMESC_PATH = `node_modules/hermes-compiler/hermesc/${HERMESC_DIRECTORY}/hermesc`;
+// The defaults of the React Native Gradle plugin and react-native-xcode.sh.
+const HERMESC_FLAGS = {android: ['-O', '-output-source-map'], ios: ['-O']};
 
 function readModulePaths(sourceMapPath: string): string[] {
   const sourceMap: {sources: string[]} = JSON.parse(
@@ -34,6 +36,7 @@ export function buildReleaseBundle(platform: Platform): ReleaseBundle {
     'export:embed',
     `--platform=${platform}`,
     '--dev=false',
+    '--minify=false',
     '--entry-file=index.js',
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${sourceMapPath}`,
@@ -41,7 +44,7 @@ export function buildReleaseBundle(platform: Platform): ReleaseBundle {
   ]);
   runCommand(HERMESC_PATH, [
     '-w',
-    '-O',
+    ...HERMESC_FLAGS[platform],
     '-emit-binary',
     `-out=${bytecodePath}`,
     bundlePath,
