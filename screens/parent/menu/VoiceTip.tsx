@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../../components/AppText';
 import {useScreenMetrics} from '../../../components/hooks/useScreenMetrics';
 import {Picture} from '../../../components/Picture';
-import {RADII, SPACING, TONES} from '../../../config/theme';
+import {RADII, TONES} from '../../../config/theme';
 
 export function VoiceTip(): ReactElement {
   const {isTablet, gap} = useScreenMetrics();
