@@ -24,9 +24,9 @@ import {useBlending} from './useBlending';
 import {useDhoniOffset} from './useDhoniOffset';
 import type {Point, Rect} from '../../../domain/geometry';
 
-/** Returns a point near the tile's corner, where the hand does not cover the syllable. */
+/** Returns a point near the tile's left edge, where the hand does not cover the syllable. */
 function getHintPoint({x, y, width, height}: Rect): Point {
-  return {x: x + width * 0.25, y: y + height * 0.62};
+  return {x: x + width * 0.2, y: y + height / 2};
 }
 
 export function BuildWordBoard({

@@ -111,7 +111,7 @@ function SyllableTileView({
               size={rect.width}
               style={styles.frame}
             />
-            <ThaanaText size={rect.width * 0.52} maxWidth={rect.width * 0.86}>
+            <ThaanaText size={rect.width * 0.58} maxWidth={rect.width * 0.86}>
               {syllable}
             </ThaanaText>
           </Animated.View>
