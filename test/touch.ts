@@ -7,7 +7,8 @@ import {advanceTime} from './device';
 
 // Touches on the board of a drag game. Points are in board coordinates.
 
-const FRAME_MS = 20;
+/** Lets scheduleOnRN callbacks and animated props run. */
+const UI_UPDATE_MS = 50;
 const FINGER_ID = 0;
 export const PALM_ID = 1;
 
@@ -20,7 +21,7 @@ function sendTouches(handlerName, points, id) {
 
 async function dispatchTouches(handlerName, points, id) {
   await act(async () => sendTouches(handlerName, points, id));
-  await advanceTime(FRAME_MS);
+  await advanceTime(UI_UPDATE_MS);
 }
 
 export function pressTouch(point, id = FINGER_ID) {
@@ -54,7 +55,7 @@ export async function dragAlong(...paths) {
       sendTouches('onTouchesUp', path.slice(-1), FINGER_ID);
     }
   });
-  await advanceTime(FRAME_MS);
+  await advanceTime(UI_UPDATE_MS);
 }
 
 /** Returns the rectangle of element, or of its nearest ancestor that has a position. */
@@ -80,7 +81,10 @@ export function readTargets(testID) {
   }));
 }
 
-/** Returns the path data that the UI thread has given to an animated Path. */
+/**
+ * Returns the path data that the UI thread has given to an animated Path. Of
+ * several that share animatedProps, Jest updates only the last one mounted.
+ */
 export function readLivePathData(testID) {
   // Reanimated gives its test props to the Path component, not to the host element.
   const path = screen

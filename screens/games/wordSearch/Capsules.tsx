@@ -97,12 +97,12 @@ export function SelectionCapsule({
     <DragFeedback drag={drag}>
       <LineLayer rect={gridRect}>
         <AnimatedPath
-          testID="selected-run"
           animatedProps={animatedProps}
           stroke={TONES.yellow.edge}
           strokeWidth={width}
         />
         <AnimatedPath
+          testID="selected-run"
           animatedProps={animatedProps}
           stroke={TONES.yellow.base}
           strokeWidth={width - 2 * BORDER_WIDTH}

@@ -5,7 +5,7 @@ import {CheckBadge} from '../../../components/CheckBadge';
 import {Picture} from '../../../components/Picture';
 import {THAANA_LINE_HEIGHT_EM} from '../../../components/thaanaMetrics';
 import {ThaanaText} from '../../../components/ThaanaText';
-import {EDGE_HEIGHT, RADII, type Tone} from '../../../config/theme';
+import {EDGE_HEIGHT, RADII, SPACING, type Tone} from '../../../config/theme';
 import {splitGraphemes} from '../../../content/orthography';
 import type {Word} from '../../../content/words';
 import {useSound} from '../../../contexts/SoundContext';
@@ -13,7 +13,7 @@ import type {Rect} from '../../../domain/geometry';
 import {AnswerMotion} from '../drag/AnswerMotion';
 import {getCardTone} from '../drag/getCardTone';
 
-const MIN_CAPTION_HEIGHT = 38;
+const MIN_WORD_HEIGHT = 38;
 
 interface HintCardProps {
   word: Word;
@@ -34,7 +34,10 @@ function HintCardView({
   const sound = useSound();
   const [wasPressed, setWasPressed] = useState(false);
   const faceHeight = rect.height - EDGE_HEIGHT;
-  const captionHeight = Math.max(MIN_CAPTION_HEIGHT, faceHeight * 0.4);
+  const isWordShown = wasPressed || isFound || isHinted;
+  const captionHeight = isWordShown
+    ? Math.max(MIN_WORD_HEIGHT, faceHeight * 0.4)
+    : faceHeight * 0.24;
   const dotSize = Math.min(faceHeight, rect.width) * 0.085;
 
   function revealWord(): void {
@@ -57,7 +60,7 @@ function HintCardView({
           size={Math.min((faceHeight - captionHeight) * 0.88, rect.width * 0.8)}
         />
         <View style={[styles.caption, {height: captionHeight}]}>
-          {wasPressed || isFound || isHinted ? (
+          {isWordShown ? (
             <ThaanaText
               size={captionHeight / THAANA_LINE_HEIGHT_EM}
               maxWidth={rect.width}>
@@ -92,7 +95,7 @@ export const HintCard = memo(HintCardView);
 
 const styles = StyleSheet.create({
   card: {flex: 1},
-  face: {justifyContent: 'flex-end'},
+  face: {paddingTop: SPACING.xs},
   caption: {alignSelf: 'stretch', justifyContent: 'center'},
   dots: {flexDirection: 'row', justifyContent: 'center'},
   dot: {borderRadius: RADII.round},
