@@ -5,7 +5,10 @@ const baseURL = process.env.PREVIEW_URL ?? 'http://localhost:4173';
 
 export default defineConfig({
   testDir: 'e2e',
-  testMatch: '*.spec.ts',
+  projects: [
+    {name: 'tests', testIgnore: 'screenshots.spec.ts'},
+    {name: 'screenshots', testMatch: 'screenshots.spec.ts'},
+  ],
   outputDir: 'output/playwright',
   fullyParallel: true,
   timeout: 180_000,

@@ -1,0 +1,114 @@
+import {getButton} from '../childActions';
+import {openGate, passGate} from '../parentActions';
+import {pauseClock} from './runTour';
+
+async function pressButtons(page, ...names) {
+  for (const name of names) {
+    await getButton(page, name).click();
+  }
+}
+
+async function openParentMenu(page, scenario) {
+  await page.goto(scenario ? `/?scenario=${scenario}` : '/');
+  await passGate(page);
+}
+
+export const PARENT_TOURS = {
+  async gate(page, visitState) {
+    await page.goto('/');
+    await openGate(page);
+    await visitState('gate');
+    await pressButtons(page, '1', 'Enter');
+    await visitState('gate-wrong');
+    await pressButtons(page, '1', 'Enter', '1', 'Enter');
+    await visitState('gate-locked');
+  },
+
+  async 'first child'(page, visitState) {
+    await openParentMenu(page);
+    await visitState('menu-empty');
+    await pressButtons(page, 'Add child');
+    await visitState('editor-new');
+    await pressButtons(page, 'Save');
+    await visitState('editor-error');
+    await page.getByRole('textbox').fill('Aisha');
+    await pressButtons(page, 'Back');
+    await visitState('editor-discard-dialog');
+    await page.getByRole('dialog').getByRole('button').first().click();
+    await pressButtons(page, 'Save');
+    await getButton(page, 'Settings').waitFor();
+    await visitState('menu-one-child');
+  },
+
+  async 'menu, report and editor'(page, visitState) {
+    await openParentMenu(page, 'demo');
+    await visitState('menu');
+    await pressButtons(page, 'Progress report for Aisha');
+    await visitState('report');
+    await page.getByText('Earlier').scrollIntoViewIfNeeded();
+    await visitState('report-history');
+    await pressButtons(page, 'Back', 'Edit ޔޫސުފް');
+    await visitState('editor');
+    await pressButtons(page, 'Reset stars');
+    await visitState('editor-reset-dialog');
+    await pressButtons(page, 'Cancel', 'Delete child');
+    await visitState('editor-delete-dialog');
+  },
+
+  async 'menu with a dozen children'(page, visitState) {
+    await openParentMenu(page, 'crowd');
+    await visitState('menu-dozen-children');
+    await pressButtons(page, 'Progress report for Nuha');
+    await visitState('report-empty');
+  },
+
+  async settings(page, visitState) {
+    await openParentMenu(page);
+    await pressButtons(page, 'Settings');
+    await visitState('settings');
+    await pressButtons(page, 'Delete all data');
+    await visitState('settings-delete-dialog');
+    await pressButtons(page, 'Cancel', 'About');
+    await visitState('about');
+    await pressButtons(page, 'Back');
+    await page.evaluate('delete Storage.prototype.setItem');
+    await page.getByRole('switch', {name: 'Music'}).first().click();
+    await visitState('toast');
+  },
+
+  async 'add time'(page, visitState) {
+    await page.goto('/?scenario=demo');
+    await pressButtons(page, 'Zaan');
+    await page.getByText('Time to rest').waitFor();
+    await passGate(page);
+    await visitState('add-time');
+  },
+
+  async recorder(page, visitState) {
+    await openParentMenu(page);
+    await pressButtons(page, 'Voice recordings');
+    await visitState('recorder-letters');
+    await pressButtons(page, 'Noonu, default', 'Record');
+    await getButton(page, 'Open Settings').waitFor();
+    await visitState('recorder-denied');
+    await page.context().grantPermissions(['microphone']);
+    await pressButtons(page, 'Record');
+    await getButton(page, 'Stop').waitFor();
+    await visitState('recorder-recording', 2000);
+    await pressButtons(page, 'Stop', 'Keep');
+    await page.getByText('Saved', {exact: true}).waitFor();
+    await visitState('recorder-saved');
+    await pauseClock(page);
+    await pressButtons(page, 'Record', 'Stop');
+    await visitState('recorder-too-short');
+    await page.getByRole('tab', {name: /Words/}).click();
+    await visitState('recorder-words');
+  },
+
+  async 'start-up failure'(page, visitState) {
+    await page.addInitScript('delete IDBObjectStore.prototype.put');
+    await page.goto('/');
+    await getButton(page, 'Retry').waitFor();
+    await visitState('startup-failure');
+  },
+};
