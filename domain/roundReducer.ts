@@ -86,7 +86,12 @@ function addFirstAnswer(
 ): readonly FirstAnswer[] {
   const {contentId, isCorrect} = answer;
   if (state.firstAnswers.some(first => first.contentId === contentId)) {
-    return state.firstAnswers;
+    // Later trial and error shows that a right first answer was luck.
+    return state.firstAnswers.map(first =>
+      first.contentId === contentId && first.isCorrect && answer.isAssisted
+        ? {...first, isAssisted: true}
+        : first,
+    );
   }
   const isAssisted = state.isHintVisible || Boolean(answer.isAssisted);
   return [...state.firstAnswers, {contentId, isCorrect, isAssisted}];

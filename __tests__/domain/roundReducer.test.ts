@@ -63,6 +63,12 @@ test('marks an answer under a hint as assisted', () => {
   ).toBe(true);
 });
 
+test('marks a right first answer as assisted after later trial and error', () => {
+  const guess = {...RIGHT, answer: {...RIGHT.answer, isAssisted: true}};
+
+  expect(applyActions(RIGHT, guess).firstAnswers[0].isAssisted).toBe(true);
+});
+
 test('finishes after the last item', () => {
   const itemActions = [
     {type: 'completeItem'},

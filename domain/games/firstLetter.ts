@@ -1,10 +1,7 @@
-import {partition, sample, shuffle} from 'es-toolkit/array';
-import {
-  haveSimilarShape,
-  haveSimilarSound,
-} from '../../content/confusableLetters';
+import {sample, shuffle} from 'es-toolkit/array';
 import {LETTERS, type Letter} from '../../content/letters';
 import {getWordsInCategory, type Word} from '../../content/words';
+import {selectDistractorLetters} from '../letterSelection';
 import {ITEMS_PER_ROUND} from '../roundReducer';
 import type {Difficulty} from '../types';
 import {DEFAULT_CHOICE_COUNT, type ChoiceItem} from './multipleChoice';
@@ -36,33 +33,16 @@ function selectWord(letter: Letter, difficulty: Difficulty): Word {
   );
 }
 
-function selectChoices(answer: Letter, difficulty: Difficulty): Letter[] {
-  const [similarLetters, otherLetters] = partition(
-    shuffle(LETTERS.filter(letter => letter !== answer)),
-    letter => haveSimilarShape(letter, answer),
-  );
-  const distractors =
-    difficulty === 'hard' ? [...similarLetters, ...otherLetters] : otherLetters;
-
-  const choices = [answer];
-  for (const distractor of distractors) {
-    if (
-      choices.length < DEFAULT_CHOICE_COUNT &&
-      !choices.some(choice => haveSimilarSound(choice, distractor))
-    ) {
-      choices.push(distractor);
-    }
-  }
-  return shuffle(choices);
-}
-
 export function generateFirstLetterRound(
   candidates: readonly Letter[],
   difficulty: Difficulty,
 ): FirstLetterItem[] {
   return shuffle(candidates.slice(0, ITEMS_PER_ROUND)).map(answer => ({
     answer,
-    choices: selectChoices(answer, difficulty),
+    choices: shuffle([
+      answer,
+      ...selectDistractorLetters(answer, DEFAULT_CHOICE_COUNT - 1, difficulty),
+    ]),
     word: selectWord(answer, difficulty),
   }));
 }

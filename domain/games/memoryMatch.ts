@@ -104,7 +104,10 @@ export function flipCard(
   }
   return {
     state: flippedState,
-    answer: isGuess ? undefined : {contentId, isCorrect: false},
+    // A forgotten position costs a star, but says nothing about the word.
+    answer: isGuess
+      ? undefined
+      : {contentId, isCorrect: false, isAssisted: true},
   };
 }
 

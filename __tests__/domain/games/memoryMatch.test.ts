@@ -89,7 +89,7 @@ describe('flipCard', () => {
     [
       'a mismatch with a seen partner is wrong',
       [fishPicture, catText, fishText, catText],
-      {contentId: 'word-fish', isCorrect: false},
+      {contentId: 'word-fish', isCorrect: false, isAssisted: true},
     ],
     [
       'a guessed match is assisted',

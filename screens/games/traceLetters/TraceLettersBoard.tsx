@@ -45,6 +45,8 @@ export function TraceLettersBoard({
   const isFinished = strokeIndex === strokes.length;
   const tone = getToneAt(letter.index);
   const {contentId} = letter;
+  // Following an outline does not show that the child recognizes the letter.
+  const answer = {contentId, isAssisted: true};
 
   function passStroke(): void {
     setMissCount(0);
@@ -54,7 +56,7 @@ export function TraceLettersBoard({
       onActivity();
       return;
     }
-    onAnswer({contentId, isCorrect: true});
+    onAnswer({...answer, isCorrect: true});
     markLetterTraced(letter.index);
     sound.speak([contentId]);
     onItemComplete();
@@ -69,7 +71,7 @@ export function TraceLettersBoard({
     if (verdict === 'passed') {
       passStroke();
     } else if (verdict === 'failed') {
-      onAnswer({contentId, isCorrect: false});
+      onAnswer({...answer, isCorrect: false});
       setMissCount(count => count + 1);
     }
   }
