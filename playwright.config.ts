@@ -18,6 +18,7 @@ export default defineConfig({
     baseURL,
     viewport: {width: 1180, height: 820},
     hasTouch: true,
+    actionTimeout: 45_000,
     launchOptions: CHROMIUM_LAUNCH_OPTIONS,
   },
   webServer: {

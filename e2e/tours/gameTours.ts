@@ -13,12 +13,12 @@ function createGameTour(gameId) {
     await visitState(`${gameId}-start`);
     if (driver.answerWrongly) {
       await driver.answerWrongly(page);
-      await visitState(`${gameId}-wrong`, FEEDBACK_DELAY_MS);
+      await visitState(`${gameId}-wrong`, {delayMs: FEEDBACK_DELAY_MS});
     }
     await page.clock.fastForward(HINT_TIMEOUT_MS);
     await visitState(`${gameId}-hint`);
     await driver.answerCorrectly(page);
-    await visitState(`${gameId}-right`, FEEDBACK_DELAY_MS);
+    await visitState(`${gameId}-right`, {delayMs: FEEDBACK_DELAY_MS});
   };
 }
 
@@ -38,6 +38,6 @@ export const GAME_TOURS = {
     await getButton(page, 'Back to the letter').tap();
     await getButton(page, 'Close').tap();
     await playToReward(page, GAME_DRIVERS['learn-letters']);
-    await visitState('reward', 1700);
+    await visitState('reward', {delayMs: 1700});
   },
 };

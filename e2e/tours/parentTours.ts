@@ -1,5 +1,6 @@
 import {getButton} from '../childActions';
 import {openGate, passGate} from '../parentActions';
+import {PHONES, TABLETS} from './devices';
 import {pauseClock} from './runTour';
 
 async function pressButtons(page, ...names) {
@@ -11,6 +12,31 @@ async function pressButtons(page, ...names) {
 async function openParentMenu(page, scenario) {
   await page.goto(scenario ? `/?scenario=${scenario}` : '/');
   await passGate(page);
+}
+
+/** A change between the phone and the tablet layout would end the recording. */
+function createRecorderTour(devices) {
+  return async (page, visitState) => {
+    await openParentMenu(page);
+    await pressButtons(page, 'Voice recordings');
+    await page.getByRole('tab', {name: 'Sea life'}).click();
+    await visitState('recorder-words', {devices});
+    await page.getByRole('tab', {name: 'Letters'}).click();
+    await visitState('recorder-letters', {devices});
+    await pressButtons(page, 'Noonu, default', 'Record');
+    await getButton(page, 'Open Settings').waitFor();
+    await visitState('recorder-denied', {devices});
+    await page.context().grantPermissions(['microphone']);
+    await pressButtons(page, 'Record');
+    await getButton(page, 'Stop').waitFor();
+    await visitState('recorder-recording', {devices, delayMs: 2000});
+    await pressButtons(page, 'Stop', 'Keep');
+    await page.getByText('Saved', {exact: true}).waitFor();
+    await visitState('recorder-saved', {devices});
+    await pauseClock(page);
+    await pressButtons(page, 'Record', 'Stop');
+    await visitState('recorder-too-short', {devices});
+  };
 }
 
 export const PARENT_TOURS = {
@@ -84,26 +110,8 @@ export const PARENT_TOURS = {
     await visitState('add-time');
   },
 
-  async recorder(page, visitState) {
-    await openParentMenu(page);
-    await pressButtons(page, 'Voice recordings');
-    await visitState('recorder-letters');
-    await pressButtons(page, 'Noonu, default', 'Record');
-    await getButton(page, 'Open Settings').waitFor();
-    await visitState('recorder-denied');
-    await page.context().grantPermissions(['microphone']);
-    await pressButtons(page, 'Record');
-    await getButton(page, 'Stop').waitFor();
-    await visitState('recorder-recording', 2000);
-    await pressButtons(page, 'Stop', 'Keep');
-    await page.getByText('Saved', {exact: true}).waitFor();
-    await visitState('recorder-saved');
-    await pauseClock(page);
-    await pressButtons(page, 'Record', 'Stop');
-    await visitState('recorder-too-short');
-    await page.getByRole('tab', {name: /Words/}).click();
-    await visitState('recorder-words');
-  },
+  'recorder on a tablet': createRecorderTour(TABLETS),
+  'recorder on a phone': createRecorderTour(PHONES),
 
   async 'start-up failure'(page, visitState) {
     await page.addInitScript('delete IDBObjectStore.prototype.put');

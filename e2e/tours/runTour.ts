@@ -1,5 +1,5 @@
 import {readFileSync} from 'node:fs';
-import {DEVICES} from './devices';
+import {PHONES, TABLETS} from './devices';
 
 const DEFAULT_DELAY_MS = 900;
 /** The safe-area provider reads new insets at the end of a 50 ms CSS transition. */
@@ -16,10 +16,12 @@ export async function runTour(page, tour, inspectState) {
   await page.addInitScript(SEED_RANDOM_SCRIPT);
   await page.clock.install({time: new Date(2027, 0, 9, 16)});
 
-  await tour(page, async (stateName, delayMs = DEFAULT_DELAY_MS) => {
+  await tour(page, async (stateName, options = {}) => {
+    const {delayMs = DEFAULT_DELAY_MS, devices = [...PHONES, ...TABLETS]} =
+      options;
     await pauseClock(page);
     await page.clock.runFor(delayMs);
-    for (const {width, height, insets} of DEVICES) {
+    for (const {width, height, insets} of devices) {
       await page.setViewportSize({width, height});
       await session.send('Emulation.setSafeAreaInsetsOverride', {insets});
       await page.waitForTimeout(INSET_TRANSITION_MS);
