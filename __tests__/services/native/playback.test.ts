@@ -33,7 +33,6 @@ async function startPlayback(source, channel) {
 }
 
 beforeEach(() => {
-  jest.useFakeTimers();
   files.add(FIRST_URI).add(SECOND_URI);
   audio = createAudioService();
 });

@@ -22,7 +22,6 @@ async function recordFile() {
 }
 
 beforeEach(() => {
-  jest.useFakeTimers();
   audio = createAudioService();
 });
 

@@ -27,7 +27,11 @@ async function createDatabaseWithTable() {
   return database;
 }
 
-beforeEach(resetSqlite);
+beforeEach(async () => {
+  // nitro-sqlite starts each queued statement with setImmediate.
+  jest.useRealTimers();
+  await resetSqlite();
+});
 
 describe('open', () => {
   test('puts the file in a directory that is excluded from backups', async () => {
