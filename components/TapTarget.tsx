@@ -1,3 +1,4 @@
+import {NavigationContext} from '@react-navigation/native';
 import {createContext, use, type ReactElement, type ReactNode} from 'react';
 import {Pressable, type StyleProp, type ViewStyle} from 'react-native';
 import {Pressable as GesturePressable} from 'react-native-gesture-handler';
@@ -40,8 +41,12 @@ export function TapTarget({
   ...viewProps
 }: TapTargetProps): ReactElement {
   const isMultiTouch = use(MultiTouchContext);
+  // Undefined on the failure screens, which are outside the navigator.
+  const navigation = use(NavigationContext);
   const handlePress = useStableCallback(() => {
-    if (!isDisabled) {
+    // A second tap can reach a screen that the first tap has already left.
+    const isScreenFocused = navigation?.isFocused() ?? true;
+    if (isScreenFocused && !isDisabled) {
       onPress();
     }
   });

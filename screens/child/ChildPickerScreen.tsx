@@ -41,7 +41,10 @@ export function ChildPickerScreen({
   async function openHome(child: Child): Promise<void> {
     await loadProgress(child.id);
     selectChild(child.id);
-    navigation.navigate('Home');
+    // Another tap can open the gate while the progress loads.
+    if (navigation.isFocused()) {
+      navigation.navigate('Home');
+    }
   }
 
   function openGate(): void {

@@ -35,10 +35,7 @@ export function HomeScreen({
 
   const openGames = useStableCallback(
     (gameId: GameId, nextGameIds?: GameId[]) => {
-      // A second tap during the transition must not change the game that opened.
-      if (navigation.isFocused()) {
-        navigation.navigate('Game', {gameId, nextGameIds});
-      }
+      navigation.navigate('Game', {gameId, nextGameIds});
     },
   );
 

@@ -22,11 +22,8 @@ export function AddTimeScreen({
   const addBonusMinutes = useAddBonusMinutes();
 
   function addTime(extraMin: number): void {
-    // The second press of a double tap finds the screen unfocused.
-    if (navigation.isFocused()) {
-      addBonusMinutes(extraMin);
-      navigation.goBack();
-    }
+    addBonusMinutes(extraMin);
+    navigation.goBack();
   }
 
   function openParentMenu(): void {
