@@ -7,6 +7,8 @@ import type {DispatchRoundAction} from './useRoundState';
 
 const ENTER_LOCK_MS = 300;
 const MIN_CELEBRATION_MS = 1000;
+/** Longer than a blended word that ends with a parent's 5-second recording. */
+const MAX_CELEBRATION_MS = 10_000;
 
 /** Moves a round out of the two phases in which input is locked. */
 export function usePhaseTimers(
@@ -19,6 +21,10 @@ export function usePhaseTimers(
   useForegroundTimeout(
     () => dispatch({type: 'unlockInput'}),
     phase === 'entering' ? ENTER_LOCK_MS : null,
+  );
+  useForegroundTimeout(
+    () => dispatch({type: 'advanceItem'}),
+    phase === 'celebrating' ? MAX_CELEBRATION_MS : null,
   );
 
   useEffect(() => {
