@@ -27,6 +27,7 @@ export class UsageCache {
   private readonly entries = new Map<string, CacheEntry>();
   private readonly listeners = new Set<() => void>();
   private today = getLocalDate();
+  private savedUsageLoad = Promise.resolve();
 
   constructor(database: Database, savedUsage: readonly DailyUsage[]) {
     this.database = database;
@@ -51,7 +52,7 @@ export class UsageCache {
     this.today = date;
     this.notifyListeners();
     // A clock or time zone change can return to a date that has saved rows.
-    listUsageOnDate(this.database, date).then(
+    this.savedUsageLoad = listUsageOnDate(this.database, date).then(
       savedUsage => this.mergeSavedUsage(savedUsage),
       noop,
     );
@@ -74,6 +75,8 @@ export class UsageCache {
 
   /** Writes the unsaved rows of childId. After a rejection, the next call retries. */
   async flush(childId: string): Promise<void> {
+    // An entry that is not merged yet would overwrite its saved row.
+    await this.savedUsageLoad;
     const unsavedEntries = [...this.entries.values()].filter(
       entry => !entry.isSaved && entry.usage.childId === childId,
     );
