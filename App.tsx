@@ -10,6 +10,7 @@ import {
 import {AppProviders} from './contexts/AppProviders';
 import {ReloadContext} from './contexts/ReloadContext';
 import {ServicesContext} from './contexts/ServicesContext';
+import {ToastProvider} from './contexts/ToastContext';
 import {useStartup} from './contexts/useStartup';
 import {AppNavigator} from './screens/AppNavigator';
 import {
@@ -32,23 +33,26 @@ export function App({services}: {services: AppServices}): ReactElement {
     <GestureHandlerRootView style={styles.root}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <StatusBar barStyle="dark-content" />
-        {startup.status === 'loading' && <LaunchScreen />}
-        {startup.status === 'failed' && (
-          <StartupFailureScreen onRetry={reloadApp} />
-        )}
-        {startup.status === 'loaded' && (
-          <ErrorBoundary
-            FallbackComponent={RenderFailureScreen}
-            onReset={reloadApp}>
-            <ServicesContext value={services}>
-              <ReloadContext value={reloadApp}>
-                <AppProviders storedData={startup.storedData}>
-                  <AppNavigator />
-                </AppProviders>
-              </ReloadContext>
-            </ServicesContext>
-          </ErrorBoundary>
-        )}
+        {/* Above the startup states, so that a toast outlasts a reload. */}
+        <ToastProvider>
+          {startup.status === 'loading' && <LaunchScreen />}
+          {startup.status === 'failed' && (
+            <StartupFailureScreen onRetry={reloadApp} />
+          )}
+          {startup.status === 'loaded' && (
+            <ErrorBoundary
+              FallbackComponent={RenderFailureScreen}
+              onReset={reloadApp}>
+              <ServicesContext value={services}>
+                <ReloadContext value={reloadApp}>
+                  <AppProviders storedData={startup.storedData}>
+                    <AppNavigator />
+                  </AppProviders>
+                </ReloadContext>
+              </ServicesContext>
+            </ErrorBoundary>
+          )}
+        </ToastProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );

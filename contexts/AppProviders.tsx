@@ -7,7 +7,6 @@ import {RecordingsProvider} from './RecordingsContext';
 import {ScreenTimeProvider} from './ScreenTimeContext';
 import {SettingsProvider} from './SettingsContext';
 import {SoundProvider} from './SoundContext';
-import {ToastProvider} from './ToastContext';
 
 interface AppProvidersProps {
   storedData: StoredData;
@@ -19,20 +18,18 @@ export function AppProviders({
   children,
 }: AppProvidersProps): ReactElement {
   return (
-    <ToastProvider>
-      <SettingsProvider initialSettings={storedData.settings}>
-        <ChildrenProvider initialChildren={storedData.children}>
-          <ProgressProvider>
-            <RecordingsProvider initialRecordings={storedData.recordings}>
-              <SoundProvider>
-                <ScreenTimeProvider initialUsage={storedData.todayUsage}>
-                  <ParentAccessProvider>{children}</ParentAccessProvider>
-                </ScreenTimeProvider>
-              </SoundProvider>
-            </RecordingsProvider>
-          </ProgressProvider>
-        </ChildrenProvider>
-      </SettingsProvider>
-    </ToastProvider>
+    <SettingsProvider initialSettings={storedData.settings}>
+      <ChildrenProvider initialChildren={storedData.children}>
+        <ProgressProvider>
+          <RecordingsProvider initialRecordings={storedData.recordings}>
+            <SoundProvider>
+              <ScreenTimeProvider initialUsage={storedData.todayUsage}>
+                <ParentAccessProvider>{children}</ParentAccessProvider>
+              </ScreenTimeProvider>
+            </SoundProvider>
+          </RecordingsProvider>
+        </ProgressProvider>
+      </ChildrenProvider>
+    </SettingsProvider>
   );
 }

@@ -59,3 +59,10 @@ export async function saveRounds(database, childId, rounds) {
     await saveCompletedRound(database, childId, round);
   }
 }
+
+/** Makes SQLite abort each statement that causes event, such as 'UPDATE ON child'. */
+export function injectStatementFailure(database, event) {
+  database.query(
+    `CREATE TRIGGER failure BEFORE ${event} BEGIN SELECT RAISE(ABORT, 'injected'); END`,
+  );
+}

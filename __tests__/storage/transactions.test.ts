@@ -5,13 +5,11 @@ import {deleteAllRows} from '../../storage/deleteAllRows';
 import {loadChildProgress} from '../../storage/loadChildProgress';
 import {saveCompletedRound} from '../../storage/saveCompletedRound';
 import {createAnsweredRound, createRound} from '../../test/progressFixtures';
-import {createPopulatedDatabase, dumpTables} from '../../test/storageFixtures';
-
-function injectFailure(database, event) {
-  database.query(
-    `CREATE TRIGGER failure BEFORE ${event} BEGIN SELECT RAISE(ABORT, 'injected'); END`,
-  );
-}
+import {
+  createPopulatedDatabase,
+  dumpTables,
+  injectStatementFailure,
+} from '../../test/storageFixtures';
 
 describe('saveCompletedRound', () => {
   test('adds the stars to that child alone', async () => {
@@ -50,7 +48,7 @@ describe('saveCompletedRound', () => {
   ])('writes nothing when %s fails', async event => {
     const database = await createPopulatedDatabase();
     const expectedTables = dumpTables(database);
-    injectFailure(database, event);
+    injectStatementFailure(database, event);
 
     const write = saveCompletedRound(
       database,
@@ -78,7 +76,7 @@ describe('deleteChild', () => {
   test('deletes nothing when one cascade fails', async () => {
     const database = await createPopulatedDatabase();
     const expectedTables = dumpTables(database);
-    injectFailure(database, 'DELETE ON letter_progress');
+    injectStatementFailure(database, 'DELETE ON letter_progress');
 
     await expect(deleteChild(database, 'aisha')).rejects.toThrow('injected');
 
@@ -99,7 +97,7 @@ describe('deleteAllRows', () => {
   test('deletes nothing when its last statement fails', async () => {
     const database = await createPopulatedDatabase();
     const expectedTables = dumpTables(database);
-    injectFailure(database, 'DELETE ON recording');
+    injectStatementFailure(database, 'DELETE ON recording');
 
     await expect(deleteAllRows(database)).rejects.toThrow('injected');
 
