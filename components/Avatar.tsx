@@ -1,8 +1,12 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {getToneAt, RADII} from '../config/theme';
+import {getToneAt, RADII, type Tone} from '../config/theme';
 import {getAvatarWord} from '../content/avatars';
 import {Picture} from './Picture';
+
+export function getAvatarTone(avatarId: number): Tone {
+  return getToneAt(avatarId - 1);
+}
 
 interface AvatarProps {
   avatarId: number;
@@ -15,7 +19,7 @@ export function Avatar({
   size,
   hasRing = false,
 }: AvatarProps): ReactElement {
-  const tone = getToneAt(avatarId - 1);
+  const tone = getAvatarTone(avatarId);
   return (
     <View
       style={[

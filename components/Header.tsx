@@ -5,16 +5,19 @@ import type {Rect} from '../domain/geometry';
 import {useScreenMetrics, type ScreenMetrics} from './hooks/useScreenMetrics';
 import {RoundButton} from './RoundButton';
 
-/** Returns the safe area that the header leaves free, with a margin around it. */
-export function getAreaBelowHeader({
-  width,
-  height,
+export function getHeaderHeight({
   insets,
   gap,
   targetSize,
-}: ScreenMetrics): Rect {
+}: ScreenMetrics): number {
+  return insets.top + targetSize + 2 * gap;
+}
+
+/** Returns the safe area that the header leaves free, with a margin around it. */
+export function getAreaBelowHeader(metrics: ScreenMetrics): Rect {
+  const {width, height, insets, gap} = metrics;
   const x = insets.left + gap;
-  const y = insets.top + targetSize + 3 * gap;
+  const y = getHeaderHeight(metrics) + gap;
   return {
     x,
     y,

@@ -62,7 +62,16 @@ export function ParentPage({
           ]}>
           {children}
         </ScrollView>
-        {footer && <View style={[styles.footer, padding]}>{footer}</View>}
+        {footer && (
+          <View
+            style={[
+              styles.footer,
+              padding,
+              {paddingBottom: Math.max(insets.bottom, SPACING.md)},
+            ]}>
+            {footer}
+          </View>
+        )}
       </KeyboardAvoidingView>
       {overlay}
     </FontScalingContext>

@@ -54,6 +54,7 @@ export function ThaanaText({
           paddingHorizontal: fontSize * THAANA_PADDING_EM,
           top: -fontSize * GLYPH_OFFSET_EM,
         },
+        style,
       ]}
       {...textProps}>
       {highlightedGlyph ? highlightGlyph(children, highlightedGlyph) : children}

@@ -59,7 +59,7 @@ export function ChildPickerScreen({
     questionSize,
     groundHeight,
     isTitleRow,
-  } = getPickerLayout(metrics, hasChildren);
+  } = getPickerLayout(metrics, children.length);
   const contentSize = {width: contentArea.width, height: contentArea.height};
 
   return (
@@ -78,7 +78,7 @@ export function ChildPickerScreen({
       <View
         style={[
           styles.centered,
-          isTitleRow && styles.titleRow,
+          isTitleRow ? styles.titleRow : styles.titleColumn,
           getRectStyle(titleArea),
         ]}>
         <Logo height={logoHeight} />
@@ -116,6 +116,7 @@ export function ChildPickerScreen({
 const styles = StyleSheet.create({
   screen: {flex: 1},
   centered: {alignItems: 'center', justifyContent: 'center'},
+  titleColumn: {justifyContent: 'space-between'},
   titleRow: {flexDirection: 'row'},
   mascot: {position: 'absolute', transform: [{scaleX: -1}]},
   lock: {position: 'absolute'},

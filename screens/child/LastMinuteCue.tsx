@@ -1,27 +1,37 @@
 import {useEffect, useState, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Animated, {useAnimatedStyle} from 'react-native-reanimated';
+import Svg, {Path} from 'react-native-svg';
+import {getHeaderHeight} from '../../components/Header';
 import {useForegroundTimeout} from '../../components/hooks/useForegroundTimeout';
 import {useScreenMetrics} from '../../components/hooks/useScreenMetrics';
-import {PopIn} from '../../components/motion/PopIn';
 import {useMountProgress} from '../../components/motion/useMountProgress';
 import {Picture} from '../../components/Picture';
-import {COLORS, RADII, SHADOW, TONES} from '../../config/theme';
+import {RADII, TONES} from '../../config/theme';
 import {useSound} from '../../contexts/SoundContext';
 
 const VISIBLE_MS = 4000;
+const SLIDE_MS = 350;
 const SUNSET_MS = 3000;
+const SEA_PATH =
+  'M0 3Q6 0 12.5 3T25 3T37.5 3T50 3T62.5 3T75 3T87.5 3T100 3V12H0Z';
 
-/** A chime, and a small sunset beside the sleepy dolphin. It takes no touches. */
+/** A chime, and a sunset that slides over the top bar. It takes no touches. */
 export function LastMinuteCue(): ReactElement | null {
-  const {insets, isTablet} = useScreenMetrics();
+  const metrics = useScreenMetrics();
   const {playEffect} = useSound();
   const [isVisible, setIsVisible] = useState(true);
-  const height = isTablet ? 100 : 62;
-  const progress = useMountProgress(SUNSET_MS);
-  const duskStyle = useAnimatedStyle(() => ({opacity: progress.get()}));
+  const height = getHeaderHeight(metrics);
+  const pictureSize = (height - metrics.insets.top) * 0.9;
+
+  const slideProgress = useMountProgress(SLIDE_MS);
+  const sunsetProgress = useMountProgress(SUNSET_MS);
+  const slideStyle = useAnimatedStyle(() => ({
+    transform: [{translateY: (slideProgress.get() - 1) * height}],
+  }));
+  const nightStyle = useAnimatedStyle(() => ({opacity: sunsetProgress.get()}));
   const sunStyle = useAnimatedStyle(() => ({
-    transform: [{translateY: (progress.get() * 0.36 - 0.12) * height}],
+    transform: [{translateY: (sunsetProgress.get() * 0.6 - 0.2) * pictureSize}],
   }));
 
   useEffect(() => {
@@ -33,56 +43,47 @@ export function LastMinuteCue(): ReactElement | null {
     return null;
   }
   return (
-    <View style={[styles.container, {top: insets.top + 4}]}>
-      <PopIn
-        accessible
-        role="img"
-        aria-label="One minute left"
-        initialScale={0.4}
-        style={[styles.frame, {height, width: height * 2.5}]}>
-        <View style={styles.sky}>
-          <Animated.View style={[styles.dusk, duskStyle]} />
-          <Animated.View style={sunStyle}>
-            <Picture imageId="word-sun" size={height * 0.66} />
-          </Animated.View>
-          <View style={styles.sea} />
-          <Picture imageId="art-dolphin-asleep" size={height * 0.86} />
-        </View>
-      </PopIn>
-    </View>
+    <Animated.View
+      accessible
+      role="img"
+      aria-label="One minute left"
+      style={[styles.sky, {height, gap: pictureSize * 0.6}, slideStyle]}>
+      <Animated.View style={[styles.night, nightStyle]} />
+      <Animated.View style={sunStyle}>
+        <Picture imageId="word-sun" size={pictureSize} />
+      </Animated.View>
+      <View style={styles.sea}>
+        <Svg
+          width={metrics.width}
+          height={pictureSize * 0.36}
+          viewBox="0 0 100 12"
+          preserveAspectRatio="none">
+          <Path d={SEA_PATH} fill={TONES.blue.text} />
+        </Svg>
+      </View>
+      <Picture imageId="art-dolphin-asleep" size={pictureSize} />
+      <Animated.View style={[{marginBottom: pictureSize * 0.2}, nightStyle]}>
+        <Picture imageId="art-moon-and-stars" size={pictureSize} />
+      </Animated.View>
+    </Animated.View>
   );
 }
 
 const styles = StyleSheet.create({
-  container: {
+  sky: {
     position: 'absolute',
+    top: 0,
     left: 0,
     right: 0,
-    alignItems: 'center',
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderBottomLeftRadius: RADII.xl,
+    borderBottomRightRadius: RADII.xl,
+    backgroundColor: TONES.orange.tint,
     pointerEvents: 'none',
   },
-  frame: {
-    padding: 3,
-    borderRadius: RADII.round,
-    backgroundColor: COLORS.card,
-    boxShadow: SHADOW,
-  },
-  sky: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-evenly',
-    overflow: 'hidden',
-    borderRadius: RADII.round,
-    backgroundColor: TONES.orange.tint,
-  },
-  dusk: {position: 'absolute', inset: 0, backgroundColor: TONES.purple.edge},
-  sea: {
-    position: 'absolute',
-    left: 0,
-    right: 0,
-    bottom: 0,
-    height: '26%',
-    backgroundColor: TONES.blue.text,
-  },
+  night: {position: 'absolute', inset: 0, backgroundColor: TONES.purple.edge},
+  sea: {position: 'absolute', left: 0, bottom: 0},
 });

@@ -1,6 +1,7 @@
 import {useEffect, useState, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Animated from 'react-native-reanimated';
+import {useAnnouncement} from '../../components/hooks/useAnnouncement';
 import {useScreenMetrics} from '../../components/hooks/useScreenMetrics';
 import {IconBadge} from '../../components/IconBadge';
 import {useFeedbackMotion} from '../../components/motion/useFeedbackMotion';
@@ -12,7 +13,7 @@ import {useSettings} from '../../contexts/SettingsContext';
 import {countWrongAnswer, createGateQuestion} from '../../domain/gate';
 import type {ScreenProps} from '../routes';
 import {GatePrompt} from './gate/GatePrompt';
-import {LockoutNotice} from './gate/LockoutNotice';
+import {LOCKOUT_TITLE, LockoutNotice} from './gate/LockoutNotice';
 import {NumberPad} from './gate/NumberPad';
 import {useGateLockout} from './gate/useGateLockout';
 
@@ -34,6 +35,7 @@ export function GateScreen({
   const isLockedOut = lockoutSec > 0;
   const badgeTone = isLockedOut ? TONES.orange : TONES.pink;
   const sectionStyle = isLandscape ? styles.half : styles.stacked;
+  useAnnouncement(isLockedOut ? LOCKOUT_TITLE : null);
 
   // The destination route exists only after the navigator has rendered unlocked.
   useEffect(() => {

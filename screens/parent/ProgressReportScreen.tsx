@@ -55,7 +55,12 @@ function ReportContent({
         imageId="word-hermit-crab"
         title="The report didn't load"
         message="Nothing has been deleted. Please try again.">
-        <Button label="Retry" icon="refresh" onPress={reloadReport} />
+        <Button
+          label="Retry"
+          icon="refresh"
+          style={styles.button}
+          onPress={reloadReport}
+        />
       </ReportMessage>
     );
   }
@@ -65,7 +70,11 @@ function ReportContent({
         imageId="word-dhoni"
         title="No games played yet"
         message="Start with Learn the letters together. Progress will show up here.">
-        <Button label="Back to the menu" onPress={onBack} />
+        <Button
+          label="Back to the menu"
+          style={styles.button}
+          onPress={onBack}
+        />
       </ReportMessage>
     );
   }
@@ -100,6 +109,7 @@ const styles = StyleSheet.create({
     columnGap: SPACING.md,
   },
   name: {flexGrow: 1, flexShrink: 1},
+  button: {width: 240, maxWidth: '100%'},
   loading: {
     flexGrow: 1,
     alignItems: 'center',

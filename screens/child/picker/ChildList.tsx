@@ -1,14 +1,15 @@
+import {chunk} from 'es-toolkit/array';
 import type {ReactElement} from 'react';
-import {ScrollView, StyleSheet} from 'react-native';
+import {ScrollView, StyleSheet, View} from 'react-native';
 import {useScreenMetrics} from '../../../components/hooks/useScreenMetrics';
 import type {Size} from '../../../domain/geometry';
 import {layoutGrid} from '../../../domain/gridLayout';
 import type {Child} from '../../../domain/types';
 import {ChildTile} from './ChildTile';
 
-const TILE_ASPECT_RATIO = 0.73;
-const MIN_TILE_WIDTH = 112;
-const MAX_TILE_HEIGHT = 370;
+const TILE_ASPECT_RATIO = 0.76;
+const MIN_TILE_WIDTH = 116;
+const MAX_TILE_HEIGHT = 400;
 
 interface ChildListProps {
   childList: readonly Child[];
@@ -34,29 +35,35 @@ export function ChildList({
     },
   );
   const tileWidth = Math.max(MIN_TILE_WIDTH, Math.floor(cell.width));
+  const maxColumnCount = Math.max(
+    1,
+    Math.floor((size.width - gap) / (tileWidth + gap)),
+  );
+  const rowCount = Math.ceil(childList.length / maxColumnCount);
+  const rows = chunk(childList, Math.ceil(childList.length / rowCount));
 
   return (
     <ScrollView
       style={size}
-      contentContainerStyle={[styles.tiles, {gap, padding: gap / 2}]}>
-      {childList.map(child => (
-        <ChildTile
-          key={child.id}
-          child={child}
-          width={tileWidth}
-          onPress={() => onSelect(child)}
-        />
+      contentContainerStyle={[styles.rows, {gap, paddingVertical: gap / 2}]}>
+      {rows.map((row, rowIndex) => (
+        <View key={rowIndex} style={[styles.row, {gap}]}>
+          {row.map(child => (
+            <ChildTile
+              key={child.id}
+              child={child}
+              width={tileWidth}
+              height={tileWidth / TILE_ASPECT_RATIO}
+              onPress={() => onSelect(child)}
+            />
+          ))}
+        </View>
       ))}
     </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  tiles: {
-    flexGrow: 1,
-    flexDirection: 'row-reverse',
-    flexWrap: 'wrap',
-    justifyContent: 'center',
-    alignContent: 'center',
-  },
+  rows: {flexGrow: 1, justifyContent: 'center'},
+  row: {flexDirection: 'row-reverse', justifyContent: 'center'},
 });

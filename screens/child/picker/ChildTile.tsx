@@ -1,51 +1,83 @@
 import {clamp} from 'es-toolkit/math';
 import type {ReactElement} from 'react';
-import {Avatar} from '../../../components/Avatar';
+import {StyleSheet, View} from 'react-native';
+import {getAvatarTone} from '../../../components/Avatar';
 import {CardButton} from '../../../components/CardButton';
 import {ChildName} from '../../../components/ChildName';
+import {Picture} from '../../../components/Picture';
 import {StarCount} from '../../../components/StarCount';
-import {RADII} from '../../../config/theme';
+import {COLORS, RADII} from '../../../config/theme';
+import {getAvatarWord} from '../../../content/avatars';
+import {splitGraphemes} from '../../../content/orthography';
+import type {Size} from '../../../domain/geometry';
 import type {Child} from '../../../domain/types';
 
-const MIN_FONT_SIZE = 14;
-const AVERAGE_CHARACTER_WIDTH_EM = 0.6;
+const AVERAGE_GRAPHEME_WIDTH_EM = 0.62;
 
-interface ChildTileProps {
+interface ChildTileProps extends Size {
   child: Child;
-  width: number;
   onPress: () => void;
 }
 
 export function ChildTile({
   child,
   width,
+  height,
   onPress,
 }: ChildTileProps): ReactElement {
-  const nameSize = clamp(
-    width / (child.name.length * AVERAGE_CHARACTER_WIDTH_EM),
-    MIN_FONT_SIZE,
-    8 + width * 0.1,
-  );
+  const tone = getAvatarTone(child.avatarId);
+  const padding = width * 0.035;
+  const radius = width * 0.14;
+  const nameWidthEm =
+    splitGraphemes(child.name).length * AVERAGE_GRAPHEME_WIDTH_EM;
+  const nameSize = width * clamp(1 / nameWidthEm, 0.11, 0.16);
+
   return (
     <CardButton
       label={child.name}
-      radius={RADII.lg}
-      style={{width}}
-      faceStyle={{
-        gap: width * 0.025,
-        paddingVertical: width * 0.07,
-        paddingHorizontal: width * 0.04,
-      }}
+      tone={tone}
+      radius={radius}
+      style={{width, height}}
+      faceStyle={{padding}}
       onPress={onPress}>
-      <Avatar avatarId={child.avatarId} size={width * 0.72} hasRing />
-      <ChildName
-        name={child.name}
-        size={nameSize}
-        align="center"
-        numberOfLines={2}
-        style={{width: width * 0.92}}
-      />
-      <StarCount count={child.stars} size={8 + width * 0.07} />
+      <View
+        style={[
+          styles.portrait,
+          {borderRadius: radius - padding, backgroundColor: tone.tint},
+        ]}>
+        <Picture
+          imageId={getAvatarWord(child.avatarId).contentId}
+          size={width * 0.6}
+        />
+        <View
+          style={[
+            styles.stars,
+            {paddingHorizontal: width * 0.06, paddingVertical: width * 0.01},
+          ]}>
+          <StarCount count={child.stars} size={7 + width * 0.06} />
+        </View>
+      </View>
+      <View
+        style={[styles.name, {minHeight: width * 0.25, paddingTop: padding}]}>
+        <ChildName
+          name={child.name}
+          size={nameSize}
+          color={COLORS.textOnTone}
+          align="center"
+          numberOfLines={2}
+        />
+      </View>
     </CardButton>
   );
 }
+
+const styles = StyleSheet.create({
+  portrait: {
+    flex: 1,
+    alignSelf: 'stretch',
+    alignItems: 'center',
+    justifyContent: 'space-evenly',
+  },
+  stars: {borderRadius: RADII.round, backgroundColor: COLORS.card},
+  name: {alignSelf: 'stretch', justifyContent: 'center'},
+});

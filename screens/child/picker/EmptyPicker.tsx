@@ -29,8 +29,8 @@ export function EmptyPicker({
   return (
     <Card
       radius={RADII.xl}
+      style={{width: DESIGN_SIZE.width * scale}}
       faceStyle={{
-        width: DESIGN_SIZE.width * scale,
         padding: 26 * scale,
         gap: 18 * scale,
       }}>

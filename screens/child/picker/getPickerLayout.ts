@@ -1,6 +1,9 @@
 import type {ScreenMetrics} from '../../../components/hooks/useScreenMetrics';
 import type {Rect} from '../../../domain/geometry';
 
+/** With more children, a phone needs the ground strip for their tiles. */
+const MAX_CHILD_COUNT_WITH_GROUND = 4;
+
 interface PickerLayout {
   /** Holds the logo and the question. */
   titleArea: Rect;
@@ -14,18 +17,20 @@ interface PickerLayout {
 
 export function getPickerLayout(
   {width, height, insets, isTablet, isLandscape, gap}: ScreenMetrics,
-  hasQuestion: boolean,
+  childCount: number,
 ): PickerLayout {
   const isTitleRow = isLandscape && !isTablet;
   const logoHeight = Math.min(
-    width * 0.225,
-    height * (isTitleRow ? 0.2 : 0.18),
+    width * (isTablet ? 0.19 : 0.215),
+    height * (isTitleRow ? 0.2 : 0.16),
   );
   const questionSize = isTablet ? 42 : 30;
-  const questionHeight = hasQuestion && !isTitleRow ? questionSize * 2.1 : 0;
-  const groundHeight = isTitleRow
-    ? 0
-    : Math.round(height * (isTablet ? 0.18 : 0.14));
+  const questionHeight = childCount > 0 && !isTitleRow ? questionSize * 2.5 : 0;
+  const hasGround =
+    isTablet || (!isLandscape && childCount <= MAX_CHILD_COUNT_WITH_GROUND);
+  const groundHeight = hasGround
+    ? Math.round(height * (isTablet ? 0.17 : 0.12))
+    : 0;
 
   const titleArea = {
     x: insets.left,

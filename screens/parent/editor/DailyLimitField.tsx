@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {useController, type Control} from 'react-hook-form';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../../components/AppText';
+import {useAnnouncement} from '../../../components/hooks/useAnnouncement';
 import {CardButton} from '../../../components/CardButton';
 import {Panel} from '../../../components/Panel';
 import {RoundButton} from '../../../components/RoundButton';
@@ -23,6 +24,8 @@ export function DailyLimitField({
 }): ReactElement {
   const {field} = useController({control, name: 'dailyLimitMin'});
   const limitMin = field.value;
+  const limitText = limitMin === null ? 'No limit' : `${limitMin} minutes`;
+  useAnnouncement(limitText);
   return (
     <Panel title="Daily limit">
       <View style={styles.stepper}>
@@ -35,13 +38,12 @@ export function DailyLimitField({
           onPress={() => field.onChange(stepDailyLimit(limitMin, -1))}
         />
         <AppText
-          aria-live="polite"
           variant="title"
           size={26}
           align="center"
           maxFontSizeMultiplier={1.4}
           style={styles.value}>
-          {limitMin === null ? 'No limit' : `${limitMin} minutes`}
+          {limitText}
         </AppText>
         <RoundButton
           label={`${DAILY_LIMIT_STEP_MIN} minutes more`}

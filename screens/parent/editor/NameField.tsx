@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {useController, type Control} from 'react-hook-form';
 import {StyleSheet, TextInput, View} from 'react-native';
 import {AppText} from '../../../components/AppText';
+import {useAnnouncement} from '../../../components/hooks/useAnnouncement';
 import {Panel} from '../../../components/Panel';
 import {COLORS, FONTS, RADII, SPACING, TONES} from '../../../config/theme';
 import {containsThaana} from '../../../content/orthography';
@@ -16,6 +17,7 @@ export function NameField({
   const {field, fieldState} = useController({control, name: 'name'});
   const {error} = fieldState;
   const captionColor = error ? TONES.coral.text : COLORS.textSecondary;
+  useAnnouncement(error?.message ?? null);
   return (
     <Panel title="Name" style={styles.panel}>
       <TextInput
@@ -37,11 +39,7 @@ export function NameField({
         ]}
       />
       <View style={styles.captions}>
-        <AppText
-          aria-live="polite"
-          variant="caption"
-          color={captionColor}
-          style={styles.message}>
+        <AppText variant="caption" color={captionColor} style={styles.message}>
           {error?.message ?? 'A nickname is fine.'}
         </AppText>
         <AppText variant="caption" color={captionColor}>

@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../../components/AppText';
+import {useAnnouncement} from '../../../components/hooks/useAnnouncement';
 import {useScreenMetrics} from '../../../components/hooks/useScreenMetrics';
 import {RADII, TONES} from '../../../config/theme';
 import {MAX_WRONG_ANSWERS} from '../../../domain/gate';
@@ -26,6 +27,8 @@ export function GatePrompt({
 }: GatePromptProps): ReactElement {
   const {isTablet} = useScreenMetrics();
   const tone = wrongCount === 0 ? TONES.teal : TONES.orange;
+  const statusMessage = getStatusMessage(wrongCount);
+  useAnnouncement(`${statusMessage} ${questionText}`);
   return (
     <>
       <AppText variant="title" size={isTablet ? 38 : 24} align="center">
@@ -47,12 +50,11 @@ export function GatePrompt({
         </AppText>
       </View>
       <AppText
-        aria-live="polite"
         variant="label"
         size={isTablet ? 19 : 16}
         color={tone.text}
         align="center">
-        {getStatusMessage(wrongCount)}
+        {statusMessage}
       </AppText>
     </>
   );

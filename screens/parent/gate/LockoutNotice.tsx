@@ -6,6 +6,8 @@ import {ProgressBar} from '../../../components/ProgressBar';
 import {TONES} from '../../../config/theme';
 import {LOCKOUT_MS} from '../../../domain/gate';
 
+export const LOCKOUT_TITLE = 'Locked for a moment';
+
 export function LockoutNotice({
   remainingSec,
 }: {
@@ -14,12 +16,8 @@ export function LockoutNotice({
   const {isTablet} = useScreenMetrics();
   return (
     <>
-      <AppText
-        aria-live="polite"
-        variant="title"
-        size={isTablet ? 38 : 24}
-        align="center">
-        Locked for a moment
+      <AppText variant="title" size={isTablet ? 38 : 24} align="center">
+        {LOCKOUT_TITLE}
       </AppText>
       <AppText
         variant="label"

@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../../components/AppText';
+import {useAnnouncement} from '../../../components/hooks/useAnnouncement';
 import type {IconName} from '../../../components/Icon';
 import {IconBadge} from '../../../components/IconBadge';
 import {COLORS, RADII, SPACING, TONES, type Tone} from '../../../config/theme';
@@ -85,10 +86,9 @@ export function StatusBanner({status}: {status: RecorderStatus}): ReactElement {
   const {icon, tone, title, detail} = MESSAGES[status];
   // A screen reader's announcement would be captured by the open microphone.
   const isMicrophoneOpen = status === 'starting' || status === 'recording';
+  useAnnouncement(isMicrophoneOpen ? null : `${title}. ${detail}`);
   return (
-    <View
-      aria-live={isMicrophoneOpen ? 'off' : 'polite'}
-      style={[styles.banner, {backgroundColor: tone.tint}]}>
+    <View style={[styles.banner, {backgroundColor: tone.tint}]}>
       {status === 'recording' ? (
         <Countdown />
       ) : (
