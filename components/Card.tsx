@@ -21,7 +21,10 @@ interface CardProps extends CardAppearance, ViewProps {
   isPressed?: boolean;
 }
 
-/** A raised surface whose face sinks into its bottom edge when pressed. */
+/**
+ * A raised surface whose face sinks into its bottom edge when pressed. Give it a
+ * height, or a set or stretched width: otherwise Yoga grows it to its parent's height.
+ */
 export function Card({
   tone = TONES.white,
   radius = RADII.md,

@@ -1,7 +1,14 @@
 import {NavigationContext} from '@react-navigation/native';
-import {createContext, use, type ReactElement, type ReactNode} from 'react';
+import {
+  createContext,
+  use,
+  useId,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import {Pressable, type StyleProp, type ViewStyle} from 'react-native';
 import {Pressable as GesturePressable} from 'react-native-gesture-handler';
+import {acceptTap} from './doubleTapFilter';
 import {useStableCallback} from './hooks/useStableCallback';
 
 /**
@@ -10,7 +17,16 @@ import {useStableCallback} from './hooks/useStableCallback';
  */
 export const MultiTouchContext = createContext(false);
 
-const ACTIVATE_ACTIONS = [{name: 'activate'}];
+const MULTI_TOUCH_PROPS = {
+  // Forwarded to the native button. By default a held button blocks all others.
+  exclusive: false,
+  accessibilityActions: [{name: 'activate'}],
+};
+
+/** A press by keyboard or screen reader has no position. */
+interface PressEvent {
+  nativeEvent?: {pageX?: number; pageY?: number};
+}
 
 export interface ControlProps {
   /** Accessibility label. */
@@ -41,12 +57,17 @@ export function TapTarget({
   ...viewProps
 }: TapTargetProps): ReactElement {
   const isMultiTouch = use(MultiTouchContext);
+  const instanceId = useId();
   // Undefined on the failure screens, which are outside the navigator.
   const navigation = use(NavigationContext);
-  const handlePress = useStableCallback(() => {
+  const handlePress = useStableCallback((event?: PressEvent) => {
     // A second tap can reach a screen that the first tap has already left.
     const isScreenFocused = navigation?.isFocused() ?? true;
-    if (isScreenFocused && !isDisabled) {
+    if (isDisabled || !isScreenFocused) {
+      return;
+    }
+    const {pageX: x, pageY: y} = event?.nativeEvent ?? {};
+    if (!x || !y || acceptTap(`${instanceId} ${label}`, {x, y})) {
       onPress();
     }
   });
@@ -69,8 +90,8 @@ export function TapTarget({
   return isMultiTouch ? (
     <GesturePressable
       {...pressableProps}
-      accessibilityActions={ACTIVATE_ACTIONS}
-      onAccessibilityAction={handlePress}
+      {...MULTI_TOUCH_PROPS}
+      onAccessibilityAction={() => handlePress()}
     />
   ) : (
     <Pressable {...pressableProps} />

@@ -1,17 +1,26 @@
+import {DOUBLE_TAP_MS} from '../components/doubleTapFilter';
 import {PHRASES} from '../content/phrases';
 
 export function getButton(page, name) {
   return page.getByRole('button', {name, exact: true});
 }
 
+/** Pauses after each tap, so that the next one is not half of a double tap. */
+export async function tapButtons(page, ...names) {
+  for (const name of names) {
+    await getButton(page, name).tap();
+    await page.waitForTimeout(DOUBLE_TAP_MS);
+  }
+}
+
 export async function openHome(page, scenario = 'demo', childName = 'Aisha') {
   await page.goto(`/?scenario=${scenario}`);
-  await getButton(page, childName).tap();
+  await tapButtons(page, childName);
   await getButton(page, 'Play').waitFor();
 }
 
 export async function openGame(page, gameId) {
-  await getButton(page, PHRASES[gameId].english).tap();
+  await tapButtons(page, PHRASES[gameId].english);
   await page.getByTestId('board').waitFor();
 }
 

@@ -1,16 +1,16 @@
 import {expect, test} from '@playwright/test';
-import {getButton, openGame, playToReward} from './childActions';
+import {getButton, tapButtons, openGame, playToReward} from './childActions';
 import {GAME_DRIVERS} from './gameDrivers';
 import {addChild} from './parentActions';
 
 async function playFirstGames(page) {
   await page.goto('/');
   await addChild(page, 'Aisha');
-  await getButton(page, 'Aisha').tap();
+  await tapButtons(page, 'Aisha');
   for (const gameId of ['learn-letters', 'find-word']) {
     await openGame(page, gameId);
     await playToReward(page, GAME_DRIVERS[gameId]);
-    await getButton(page, 'Home').tap();
+    await tapButtons(page, 'Home');
   }
 }
 

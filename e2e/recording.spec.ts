@@ -1,5 +1,5 @@
 import {expect, test} from '@playwright/test';
-import {getButton, openGame} from './childActions';
+import {getButton, tapButtons, openGame} from './childActions';
 import {addChild, passGate} from './parentActions';
 
 /** Runs in the page. Logs each audio element that plays to its end. */
@@ -27,13 +27,13 @@ async function waitForPlayback(page, urlPart) {
 
 async function openRecorder(page) {
   await passGate(page);
-  await getButton(page, 'Voice recordings').click();
+  await tapButtons(page, 'Voice recordings');
 }
 
 /** Records the selected item until the 5 s limit, and keeps it. */
 async function recordAndKeep(page) {
-  await getButton(page, 'Record').click();
-  await getButton(page, 'Keep').click();
+  await tapButtons(page, 'Record');
+  await tapButtons(page, 'Keep');
   await expect(page.getByText('Saved', {exact: true})).toBeVisible();
 }
 
@@ -53,9 +53,9 @@ test.describe('with the microphone permission', () => {
     await recordAndKeep(page);
 
     await page.reload();
-    await getButton(page, 'Aisha').tap();
+    await tapButtons(page, 'Aisha');
     await openGame(page, 'learn-letters');
-    await getButton(page, 'haa').tap();
+    await tapButtons(page, 'haa');
 
     const playback = await waitForPlayback(page, 'blob:');
     expect(playback.durationSec).toBeGreaterThan(4);
@@ -65,9 +65,9 @@ test.describe('with the microphone permission', () => {
     await openRecorder(page);
     await recordAndKeep(page);
 
-    await getButton(page, 'Delete').click();
+    await tapButtons(page, 'Delete');
     await getButton(page, 'Haa, default').waitFor();
-    await getButton(page, 'Play').click();
+    await tapButtons(page, 'Play');
 
     const playback = await waitForPlayback(page, 'letter-haa');
     expect(playback.durationSec).toBeGreaterThan(0.2);
@@ -79,7 +79,7 @@ test('Record without the permission offers the system settings', async ({
 }) => {
   await openRecorder(page);
 
-  await getButton(page, 'Record').click();
+  await tapButtons(page, 'Record');
 
   await expect(getButton(page, 'Open Settings')).toBeVisible();
 });
@@ -94,7 +94,7 @@ for (const viewport of [
     await openRecorder(page);
     await page.setViewportSize(viewport);
 
-    await getButton(page, 'Chaviyani, default').click();
+    await tapButtons(page, 'Chaviyani, default');
 
     for (const name of ['Close', 'Play', 'Record', 'Delete', 'Keep', 'Next']) {
       await expect(getButton(page, name)).toBeInViewport({ratio: 0.99});

@@ -1,5 +1,5 @@
 import {expect, test} from '@playwright/test';
-import {getButton, openGame} from './childActions';
+import {tapButtons, openGame} from './childActions';
 import {addChild, passGate} from './parentActions';
 
 /** Jumps by the longest delta that a tick counts, skipping the frames between. */
@@ -13,7 +13,7 @@ test.beforeEach(async ({page}) => {
   await page.clock.install({time: new Date(2027, 2, 10, 18)});
   await page.goto('/');
   await addChild(page, 'Aisha', {dailyLimitMin: 5});
-  await getButton(page, 'Aisha').tap();
+  await tapButtons(page, 'Aisha');
   await openGame(page, 'find-word');
   await advanceSeconds(page, 300);
   await expect(page.getByText('Time to rest')).toBeVisible();
@@ -21,14 +21,14 @@ test.beforeEach(async ({page}) => {
 
 test('adding 10 minutes through the gate resumes play', async ({page}) => {
   await passGate(page);
-  await getButton(page, 'Add 10 minutes').tap();
+  await tapButtons(page, 'Add 10 minutes');
 
   await expect(page.getByRole('timer')).toHaveAccessibleName('10 minutes left');
 });
 
 test('a reload gives no new time', async ({page}) => {
   await page.reload();
-  await getButton(page, 'Aisha').tap();
+  await tapButtons(page, 'Aisha');
 
   await expect(page.getByText('Time to rest')).toBeVisible();
 });

@@ -1,5 +1,6 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import {AppState, BackHandler, Dimensions} from 'react-native';
+import {acceptTap} from '../components/doubleTapFilter';
 
 export const TABLET_SIZE = {width: 1180, height: 820};
 export const PHONE_SIZE = {width: 390, height: 844};
@@ -44,15 +45,25 @@ export async function advanceTime(durationMs) {
   } while (remainingMs > 0);
 }
 
-export async function pressElement(element) {
+export async function pressElement(element, event) {
   await act(async () => {
-    fireEvent.press(element);
+    fireEvent.press(element, event);
   });
   await advanceTime(0);
 }
 
 export function pressButton(name) {
   return pressElement(screen.getByRole('button', {name}));
+}
+
+/** Taps one position twice. The first tap brings the second button under it. */
+export async function doubleTap(firstName, secondName, intervalMs = 200) {
+  const event = {nativeEvent: {pageX: 100, pageY: 100}};
+  // The filter outlives a test, so a distant tap replaces the one it remembers.
+  acceptTap('distant control', {x: 1000, y: 1000});
+  await pressElement(screen.getByRole('button', {name: firstName}), event);
+  await advanceTime(intervalMs);
+  await pressElement(screen.getByRole('button', {name: secondName}), event);
 }
 
 export async function setAppState(state) {

@@ -1,5 +1,5 @@
 import {LETTERS} from '../../content/letters';
-import {getButton} from '../childActions';
+import {getButton, tapButtons} from '../childActions';
 
 /** This game has no wrong answer. */
 export const learnLettersDriver = {
@@ -8,6 +8,6 @@ export const learnLettersDriver = {
       .getByRole('progressbar')
       .getAttribute('aria-valuenow');
     await getButton(page, LETTERS[Number(openedCount)].nameLatin).tap();
-    await getButton(page, 'Close').tap();
+    await tapButtons(page, 'Close');
   },
 };

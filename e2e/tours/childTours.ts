@@ -1,4 +1,4 @@
-import {getButton, openHome} from '../childActions';
+import {getButton, tapButtons, openHome} from '../childActions';
 import {addChild} from '../parentActions';
 
 export const CHILD_TOURS = {
@@ -18,17 +18,17 @@ export const CHILD_TOURS = {
     await visitState('picker-empty');
     await addChild(page, 'Aisha');
     await visitState('picker-one-child');
-    await getButton(page, 'Aisha').tap();
-    await getButton(page, /^Stickers/).tap();
+    await tapButtons(page, 'Aisha');
+    await tapButtons(page, /^Stickers/);
     await visitState('stickers-empty');
   },
 
   async 'three children'(page, visitState) {
     await openHome(page, 'demo', 'ޔޫސުފް');
     await visitState('home');
-    await getButton(page, 'Back').tap();
+    await tapButtons(page, 'Back');
     await visitState('picker');
-    await getButton(page, 'Zaan').tap();
+    await tapButtons(page, 'Zaan');
     await page.getByText('Time to rest').waitFor();
     await visitState('time-to-rest');
   },
@@ -41,11 +41,11 @@ export const CHILD_TOURS = {
     await visitState('home-pressed');
     await page.mouse.move(0, 0);
     await page.mouse.up();
-    await getButton(page, 'Back').tap();
+    await tapButtons(page, 'Back');
     await visitState('picker-dozen-children');
-    await getButton(page, 'Aisha').tap();
-    await getButton(page, /^Stickers/).tap();
-    await getButton(page, 'turtle').tap();
+    await tapButtons(page, 'Aisha');
+    await tapButtons(page, /^Stickers/);
+    await tapButtons(page, 'turtle');
     await visitState('stickers');
   },
 
@@ -58,7 +58,7 @@ export const CHILD_TOURS = {
     await openHome(page);
     // A round reads its start time while it renders.
     await page.evaluate('delete Date.prototype.toISOString');
-    await getButton(page, 'Shapes').tap();
+    await tapButtons(page, 'Shapes');
     await visitState('render-error');
   },
 };

@@ -1,5 +1,5 @@
 import {GAME_IDS} from '../../domain/types';
-import {getButton, openGame, openHome, playToReward} from '../childActions';
+import {tapButtons, openGame, openHome, playToReward} from '../childActions';
 import {GAME_DRIVERS} from '../gameDrivers';
 
 const HINT_TIMEOUT_MS = 15_000;
@@ -29,14 +29,14 @@ export const GAME_TOURS = {
 
   async 'letter card and reward'(page, visitState) {
     await openHome(page, 'crowd', 'Nuha');
-    await getButton(page, 'Play').tap();
-    await getButton(page, 'gnaviyani').tap();
+    await tapButtons(page, 'Play');
+    await tapButtons(page, 'gnaviyani');
     await visitState('letter-card');
-    await getButton(page, 'Fili').tap();
-    await getButton(page, 'ޏި').tap();
+    await tapButtons(page, 'Fili');
+    await tapButtons(page, 'ޏި');
     await visitState('fili');
-    await getButton(page, 'Back to the letter').tap();
-    await getButton(page, 'Close').tap();
+    await tapButtons(page, 'Back to the letter');
+    await tapButtons(page, 'Close');
     await playToReward(page, GAME_DRIVERS['learn-letters']);
     await visitState('reward', {delayMs: 1700});
   },

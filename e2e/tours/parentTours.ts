@@ -1,13 +1,7 @@
-import {getButton} from '../childActions';
+import {getButton, tapButtons} from '../childActions';
 import {openGate, passGate} from '../parentActions';
 import {PHONES, TABLETS} from './devices';
 import {pauseClock} from './runTour';
-
-async function pressButtons(page, ...names) {
-  for (const name of names) {
-    await getButton(page, name).click();
-  }
-}
 
 async function openParentMenu(page, scenario) {
   await page.goto(scenario ? `/?scenario=${scenario}` : '/');
@@ -18,23 +12,24 @@ async function openParentMenu(page, scenario) {
 function createRecorderTour(devices) {
   return async (page, visitState) => {
     await openParentMenu(page);
-    await pressButtons(page, 'Voice recordings');
+    await tapButtons(page, 'Voice recordings');
     await page.getByRole('tab', {name: 'Sea life'}).click();
     await visitState('recorder-words', {devices});
     await page.getByRole('tab', {name: 'Letters'}).click();
     await visitState('recorder-letters', {devices});
-    await pressButtons(page, 'Noonu, default', 'Record');
+    await tapButtons(page, 'Noonu, default', 'Record');
     await getButton(page, 'Open Settings').waitFor();
     await visitState('recorder-denied', {devices});
     await page.context().grantPermissions(['microphone']);
-    await pressButtons(page, 'Record');
+    await tapButtons(page, 'Record');
     await getButton(page, 'Stop').waitFor();
     await visitState('recorder-recording', {devices, delayMs: 2000});
-    await pressButtons(page, 'Stop', 'Keep');
+    await tapButtons(page, 'Stop', 'Keep');
     await page.getByText('Saved', {exact: true}).waitFor();
     await visitState('recorder-saved', {devices});
     await pauseClock(page);
-    await pressButtons(page, 'Record', 'Stop');
+    await tapButtons(page, 'Record');
+    await getButton(page, 'Stop').press('Enter');
     await visitState('recorder-too-short', {devices});
   };
 }
@@ -44,24 +39,24 @@ export const PARENT_TOURS = {
     await page.goto('/');
     await openGate(page);
     await visitState('gate');
-    await pressButtons(page, '1', 'Enter');
+    await tapButtons(page, '1', 'Enter');
     await visitState('gate-wrong');
-    await pressButtons(page, '1', 'Enter', '1', 'Enter');
+    await tapButtons(page, '1', 'Enter', '1', 'Enter');
     await visitState('gate-locked');
   },
 
   async 'first child'(page, visitState) {
     await openParentMenu(page);
     await visitState('menu-empty');
-    await pressButtons(page, 'Add child');
+    await tapButtons(page, 'Add child');
     await visitState('editor-new');
-    await pressButtons(page, 'Save');
+    await tapButtons(page, 'Save');
     await visitState('editor-error');
     await page.getByRole('textbox').fill('Aisha');
-    await pressButtons(page, 'Back');
+    await tapButtons(page, 'Back');
     await visitState('editor-discard-dialog');
     await page.getByRole('dialog').getByRole('button').first().click();
-    await pressButtons(page, 'Save');
+    await tapButtons(page, 'Save');
     await getButton(page, 'Settings').waitFor();
     await visitState('menu-one-child');
   },
@@ -69,34 +64,34 @@ export const PARENT_TOURS = {
   async 'menu, report and editor'(page, visitState) {
     await openParentMenu(page, 'demo');
     await visitState('menu');
-    await pressButtons(page, 'Progress report for Aisha');
+    await tapButtons(page, 'Progress report for Aisha');
     await visitState('report');
     await page.getByText('Earlier').scrollIntoViewIfNeeded();
     await visitState('report-history');
-    await pressButtons(page, 'Back', 'Edit ޔޫސުފް');
+    await tapButtons(page, 'Back', 'Edit ޔޫސުފް');
     await visitState('editor');
-    await pressButtons(page, 'Reset stars');
+    await tapButtons(page, 'Reset stars');
     await visitState('editor-reset-dialog');
-    await pressButtons(page, 'Cancel', 'Delete child');
+    await tapButtons(page, 'Cancel', 'Delete child');
     await visitState('editor-delete-dialog');
   },
 
   async 'menu with a dozen children'(page, visitState) {
     await openParentMenu(page, 'crowd');
     await visitState('menu-dozen-children');
-    await pressButtons(page, 'Progress report for Nuha');
+    await tapButtons(page, 'Progress report for Nuha');
     await visitState('report-empty');
   },
 
   async settings(page, visitState) {
     await openParentMenu(page);
-    await pressButtons(page, 'Settings');
+    await tapButtons(page, 'Settings');
     await visitState('settings');
-    await pressButtons(page, 'Delete all data');
+    await tapButtons(page, 'Delete all data');
     await visitState('settings-delete-dialog');
-    await pressButtons(page, 'Cancel', 'About');
+    await tapButtons(page, 'Cancel', 'About');
     await visitState('about');
-    await pressButtons(page, 'Back');
+    await tapButtons(page, 'Back');
     await page.evaluate('delete Storage.prototype.setItem');
     await page.getByRole('switch', {name: 'Music'}).first().click();
     await visitState('toast');
@@ -104,7 +99,7 @@ export const PARENT_TOURS = {
 
   async 'add time'(page, visitState) {
     await page.goto('/?scenario=demo');
-    await pressButtons(page, 'Zaan');
+    await tapButtons(page, 'Zaan');
     await page.getByText('Time to rest').waitFor();
     await passGate(page);
     await visitState('add-time');
