@@ -10,7 +10,7 @@ const CONCEPT_GAME_IDS: GameId[] = ['count', 'colours', 'shapes'];
 
 /** Reading games join the playlist once this many letters have been seen. */
 const READING_LETTER_COUNT = 10;
-/** No new letters are introduced while this many seen ones are untraced. */
+/** With this many seen letters untraced, tracing comes last, where it holds up no other game. */
 const MAX_UNTRACED_COUNT = 5;
 
 /** Picks one of the two games that the child has played least. */
@@ -26,24 +26,30 @@ function pickGame(gameIds: readonly GameId[], progress: ChildProgress): GameId {
 export function createPlaylist(progress: ChildProgress): GameId[] {
   const seenCount = progress.seenLetterIndexes.size;
   const tracedCount = progress.tracedLetterIndexes.size;
-  const hasNewLetters =
-    seenCount < LETTERS.length && seenCount - tracedCount < MAX_UNTRACED_COUNT;
   const wordGameIds =
     seenCount >= READING_LETTER_COUNT
       ? [...WORD_GAME_IDS, ...READING_GAME_IDS]
       : WORD_GAME_IDS;
 
-  const playlist: GameId[] = [];
-  if (hasNewLetters) {
-    playlist.push('learn-letters');
-  }
+  const letterGameId = pickGame(LETTER_GAME_IDS, progress);
+  const playlist: GameId[] =
+    seenCount < LETTERS.length
+      ? [
+          'learn-letters',
+          letterGameId,
+          pickGame([...wordGameIds, ...CONCEPT_GAME_IDS], progress),
+        ]
+      : [
+          letterGameId,
+          pickGame(wordGameIds, progress),
+          pickGame(CONCEPT_GAME_IDS, progress),
+        ];
   if (tracedCount < LETTERS.length) {
-    playlist.push('trace-letters');
-  }
-  playlist.push(pickGame(LETTER_GAME_IDS, progress));
-  playlist.push(pickGame(wordGameIds, progress));
-  if (!hasNewLetters) {
-    playlist.push(pickGame(CONCEPT_GAME_IDS, progress));
+    const isTracingOverdue = seenCount - tracedCount >= MAX_UNTRACED_COUNT;
+    const tracingIndex = isTracingOverdue
+      ? playlist.length
+      : playlist.indexOf(letterGameId);
+    playlist.splice(tracingIndex, 0, 'trace-letters');
   }
   return playlist;
 }

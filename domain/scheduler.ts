@@ -38,14 +38,19 @@ function getTeachingRank(item: Letter | Word): number {
 
 function orderNewItems<Item extends Letter | Word>(
   items: readonly Item[],
-  roundCount: number,
+  progress: ChildProgress,
 ): Item[] {
-  const jitter = INITIAL_JITTER + JITTER_PER_ROUND * roundCount;
+  const jitter =
+    INITIAL_JITTER + JITTER_PER_ROUND * getTotalRoundCount(progress);
   const entries = sortBy(items, [getTeachingRank]).map((item, index) => ({
     item,
+    isUnseenLetter:
+      'glyph' in item && !progress.seenLetterIndexes.has(item.index),
     position: index + Math.random() * jitter,
   }));
-  return sortBy(entries, ['position']).map(entry => entry.item);
+  return sortBy(entries, ['isUnseenLetter', 'position']).map(
+    entry => entry.item,
+  );
 }
 
 /**
@@ -60,7 +65,7 @@ export function prioritizeCandidates<Item extends Letter | Word>(
   const items = shuffle(pool);
   const newItems = orderNewItems(
     items.filter(item => !progress.answerHistories.has(item.contentId)),
-    roundCount,
+    progress,
   );
   const reviews = items.flatMap(item => {
     const history = progress.answerHistories.get(item.contentId);

@@ -246,3 +246,16 @@ describe('getDifficulty', () => {
     expect(getDifficulty(progress, 'find-word')).toBe('easy');
   });
 });
+
+test('asks for the letters that the child has seen before other new letters', () => {
+  const seenLetterIndexes = new Set([4, 9, 20]);
+
+  const letters = prioritizeCandidates(LETTERS, {
+    ...createProgress([]),
+    seenLetterIndexes,
+  });
+
+  expect(new Set(letters.slice(0, 3).map(letter => letter.index))).toEqual(
+    seenLetterIndexes,
+  );
+});

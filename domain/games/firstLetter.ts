@@ -1,12 +1,12 @@
 import {sample, shuffle} from 'es-toolkit/array';
 import {LETTERS, type Letter} from '../../content/letters';
+import {STARTER_WORDS} from '../../content/starterWords';
 import {getWordsInCategory, type Word} from '../../content/words';
 import {selectDistractorLetters} from '../letterSelection';
 import {ITEMS_PER_ROUND} from '../roundReducer';
 import type {Difficulty} from '../types';
 import {DEFAULT_CHOICE_COUNT, type ChoiceItem} from './multipleChoice';
 
-const MAX_EASY_SYLLABLE_COUNT = 2;
 const OBJECT_WORDS = getWordsInCategory('object');
 
 export interface FirstLetterItem extends ChoiceItem<Letter> {
@@ -28,7 +28,7 @@ function selectWord(letter: Letter, difficulty: Difficulty): Word {
       word =>
         difficulty === 'hard' ||
         word === letter.pictureWord ||
-        word.syllables.length <= MAX_EASY_SYLLABLE_COUNT,
+        STARTER_WORDS.includes(word),
     ),
   );
 }

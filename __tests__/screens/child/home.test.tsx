@@ -54,7 +54,7 @@ describe('Play', () => {
       'learn-letters',
       'trace-letters',
       expect.stringMatching(/letter-bubbles|first-letter/),
-      expect.stringMatching(/find-word|memory-match/),
+      expect.stringMatching(/find-word|memory-match|count|colours|shapes/),
     ]);
   });
 
