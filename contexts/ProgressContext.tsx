@@ -2,7 +2,6 @@ import {
   createContext,
   useMemo,
   useRef,
-  useState,
   type PropsWithChildren,
   type ReactElement,
 } from 'react';
@@ -10,6 +9,7 @@ import {
   addLetterIndex,
   addOpenedGame,
   EMPTY_PROGRESS,
+  hasOpenedGame,
   type ChildProgress,
 } from '../domain/progress';
 import {applyRound} from '../domain/scheduler';
@@ -29,6 +29,7 @@ import {useStorageWrite} from './useStorageWrite';
 
 /** No action rejects. Each applies to the child that was loaded last. */
 interface ProgressActions {
+  getProgress(): ChildProgress;
   loadProgress(childId: string): Promise<void>;
   markLetterSeen(letterIndex: number): void;
   markLetterTraced(letterIndex: number): void;
@@ -37,22 +38,20 @@ interface ProgressActions {
   saveRound(round: CompletedRound): Promise<boolean>;
 }
 
-interface ProgressContextValue extends ProgressActions {
-  progress: ChildProgress;
-}
+const ProgressContext = createContext<ProgressActions | null>(null);
 
-const ProgressContext = createContext<ProgressContextValue | null>(null);
-
+/** Progress is held outside React state, so that a change renders no screen. */
 export function ProgressProvider({children}: PropsWithChildren): ReactElement {
   const {database} = useServices();
   const {addSavedStars} = useChildren();
   const runWrite = useStorageWrite();
   const showToast = useToast();
-  const [progress, setProgress] = useState(EMPTY_PROGRESS);
+  const progressRef = useRef(EMPTY_PROGRESS);
   const childIdRef = useRef('');
 
   const actions = useMemo<ProgressActions>(
     () => ({
+      getProgress: () => progressRef.current,
       async loadProgress(childId) {
         const loadedProgress = await loadChildProgress(database, childId).catch(
           () => {
@@ -61,27 +60,33 @@ export function ProgressProvider({children}: PropsWithChildren): ReactElement {
           },
         );
         childIdRef.current = childId;
-        setProgress(loadedProgress);
+        progressRef.current = loadedProgress;
       },
       markLetterSeen(letterIndex) {
-        setProgress(current =>
-          addLetterIndex(current, 'seenLetterIndexes', letterIndex),
+        progressRef.current = addLetterIndex(
+          progressRef.current,
+          'seenLetterIndexes',
+          letterIndex,
         );
         runWrite(() =>
           saveLetterSeen(database, childIdRef.current, letterIndex),
         );
       },
       markLetterTraced(letterIndex) {
-        setProgress(current =>
-          addLetterIndex(current, 'tracedLetterIndexes', letterIndex),
+        progressRef.current = addLetterIndex(
+          progressRef.current,
+          'tracedLetterIndexes',
+          letterIndex,
         );
         runWrite(() =>
           saveLetterTraced(database, childIdRef.current, letterIndex),
         );
       },
       markGameOpened(gameId) {
-        setProgress(current => addOpenedGame(current, gameId));
-        runWrite(() => saveGameOpened(database, childIdRef.current, gameId));
+        if (!hasOpenedGame(progressRef.current, gameId)) {
+          progressRef.current = addOpenedGame(progressRef.current, gameId);
+          runWrite(() => saveGameOpened(database, childIdRef.current, gameId));
+        }
       },
       saveRound(round) {
         const childId = childIdRef.current;
@@ -89,7 +94,7 @@ export function ProgressProvider({children}: PropsWithChildren): ReactElement {
           await saveCompletedRound(database, childId, round);
           addSavedStars(childId, round.starsEarned);
           if (childIdRef.current === childId) {
-            setProgress(current => applyRound(current, round));
+            progressRef.current = applyRound(progressRef.current, round);
           }
         });
       },
@@ -97,11 +102,9 @@ export function ProgressProvider({children}: PropsWithChildren): ReactElement {
     [database, addSavedStars, runWrite, showToast],
   );
 
-  const value = useMemo(() => ({...actions, progress}), [actions, progress]);
-
-  return <ProgressContext value={value}>{children}</ProgressContext>;
+  return <ProgressContext value={actions}>{children}</ProgressContext>;
 }
 
-export function useProgress(): ProgressContextValue {
+export function useProgress(): ProgressActions {
   return useRequiredContext(ProgressContext);
 }

@@ -29,8 +29,17 @@ import type {RouteParams, ScreenProps} from './routes';
 
 const Stack = createNativeStackNavigator<RouteParams>();
 
-/** Routes on which screen time is counted. */
+/** Screen time is counted on the 'play' routes. */
+type RouteGroup = 'picker' | 'play' | 'parent';
+
 const PLAY_ROUTE_NAMES = ['Home', 'Game', 'StickerAlbum'];
+
+function getRouteGroup(routeName: string): RouteGroup {
+  if (routeName === 'ChildPicker') {
+    return 'picker';
+  }
+  return PLAY_ROUTE_NAMES.includes(routeName) ? 'play' : 'parent';
+}
 
 function HomeRoute(props: ScreenProps<'Home'>): ReactElement {
   return useIsTimeUp() ? (
@@ -52,9 +61,9 @@ export function AppNavigator(): ReactElement {
   const {isUnlocked, lock} = useParentAccess();
   const isTimeUp = useIsTimeUp();
   const childDraftRef = useRef<ChildDraft | null>(null);
-  const [routeName, setRouteName] = useState('ChildPicker');
-  const isPlayRoute = PLAY_ROUTE_NAMES.includes(routeName);
-  const isChildRoute = isPlayRoute || routeName === 'ChildPicker';
+  const [routeGroup, setRouteGroup] = useState<RouteGroup>('picker');
+  const isPlayRoute = routeGroup === 'play';
+  const isChildRoute = routeGroup !== 'parent';
 
   useScreenTimeCounter(isPlayRoute && !isTimeUp);
 
@@ -70,7 +79,7 @@ export function AppNavigator(): ReactElement {
         direction="ltr"
         documentTitle={{enabled: false}}
         onStateChange={state =>
-          state && setRouteName(state.routes[state.index].name)
+          state && setRouteGroup(getRouteGroup(state.routes[state.index].name))
         }>
         <Stack.Navigator
           screenOptions={{headerShown: false, animation: 'fade'}}>

@@ -1,4 +1,4 @@
-import {useIsFocused} from '@react-navigation/native';
+import {useFocusEffect} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {CardButton} from '../../components/CardButton';
@@ -12,7 +12,7 @@ import {Scene} from '../../components/scenery/Scene';
 import {StarCount} from '../../components/StarCount';
 import {useChildren} from '../../contexts/ChildrenContext';
 import {useProgress} from '../../contexts/ProgressContext';
-import {useMusic} from '../../contexts/SoundContext';
+import {useSound} from '../../contexts/SoundContext';
 import {splitRows} from '../../domain/boardLayout';
 import {createPlaylist} from '../../domain/playlist';
 import type {GameId} from '../../domain/types';
@@ -29,9 +29,11 @@ export function HomeScreen({
   navigation,
 }: ScreenProps<'Home'>): ReactElement | null {
   const {activeChild} = useChildren();
-  const {progress} = useProgress();
+  const {getProgress} = useProgress();
+  const {requestMusic} = useSound();
   const metrics = useScreenMetrics();
-  useMusic(useIsFocused());
+  // useIsFocused would render Home again while a game mounts.
+  useFocusEffect(requestMusic);
 
   const openGames = useStableCallback(
     (gameId: GameId, nextGameIds?: GameId[]) => {
@@ -40,7 +42,7 @@ export function HomeScreen({
   );
 
   function startPlaylist(): void {
-    const [gameId, ...nextGameIds] = createPlaylist(progress);
+    const [gameId, ...nextGameIds] = createPlaylist(getProgress());
     openGames(gameId, nextGameIds);
   }
 

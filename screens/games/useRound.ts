@@ -32,7 +32,8 @@ interface Round {
 export function useRound(gameId: GameId, startsLocked: boolean): Round {
   const {game} = GAME_CATALOG[gameId];
   const sound = useSound();
-  const {progress, markGameOpened, saveRound} = useProgress();
+  const {getProgress, markGameOpened, saveRound} = useProgress();
+  const [progress] = useState(getProgress);
   const [startedAt] = useState(() => new Date().toISOString());
   const [items] = useState(() =>
     game.createRound(progress, getDifficulty(progress, gameId)),

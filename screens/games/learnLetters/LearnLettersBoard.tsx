@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useLatestState} from '../../../components/hooks/useLatestState';
 import {useStableCallback} from '../../../components/hooks/useStableCallback';
@@ -30,7 +30,8 @@ export function LearnLettersBoard({
   onActivity,
 }: BoardProps<LearnLettersItem>): ReactElement {
   const sound = useSound();
-  const {progress, markLetterSeen} = useProgress();
+  const {getProgress, markLetterSeen} = useProgress();
+  const [progress, setProgress] = useState(getProgress);
   const [page, setPage, getPage] = useLatestState<Page>({name: 'grid'});
   const [openedLetters, setOpenedLetters, getOpenedLetters] = useLatestState<
     Letter[]
@@ -41,6 +42,7 @@ export function LearnLettersBoard({
     if (!getOpenedLetters().includes(letter)) {
       setOpenedLetters([...getOpenedLetters(), letter]);
       markLetterSeen(letter.index);
+      setProgress(getProgress());
       onAnswer({contentId: letter.contentId, isCorrect: true});
     }
     setPage({name: 'letter', letter});
