@@ -1,4 +1,5 @@
 import {useState, type ReactElement} from 'react';
+import {useStableCallback} from '../../components/hooks/useStableCallback';
 import type {ScreenProps} from '../routes';
 import {GameRound} from './GameRound';
 
@@ -10,6 +11,7 @@ export function GameScreen({
   const playlist = [gameId, ...nextGameIds];
   const [playlistIndex, setPlaylistIndex] = useState(0);
   const [roundIndex, setRoundIndex] = useState(0);
+  const openHome = useStableCallback(() => navigation.popTo('Home'));
 
   function startNextRound(): void {
     setRoundIndex(roundIndex + 1);
@@ -26,7 +28,7 @@ export function GameScreen({
       gameId={playlist[playlistIndex]}
       // The second tap of a double tap on the reward would land on the new board.
       startsLocked={roundIndex > 0}
-      onHome={() => navigation.popTo('Home')}
+      onHome={openHome}
       onPlayAgain={startNextRound}
       onNext={playlistIndex < playlist.length - 1 ? startNextGame : undefined}
     />

@@ -9,6 +9,9 @@ import {useGameMetrics} from './useGameMetrics';
 
 const MIN_DOT_SIZE = 14;
 
+// An answer changes only the dots.
+const MemoizedRoundButton = memo(RoundButton);
+
 export interface GameTopBarProps extends RoundProgress {
   onHome: () => void;
   onReplay: () => void;
@@ -22,7 +25,7 @@ function GameTopBarView({
   const {topBar, progressHeight} = useGameMetrics();
   return (
     <View style={[styles.bar, getRectStyle(topBar)]}>
-      <RoundButton
+      <MemoizedRoundButton
         label="Home"
         icon="home"
         size={topBar.height}
@@ -34,7 +37,7 @@ function GameTopBarView({
           dotSize={Math.max(MIN_DOT_SIZE, Math.round(progressHeight * 0.355))}
         />
       </View>
-      <RoundButton
+      <MemoizedRoundButton
         label="Hear again"
         icon="volume-high"
         tone={TONES.pink}

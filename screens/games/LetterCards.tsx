@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {CardButton} from '../../components/CardButton';
@@ -18,10 +18,11 @@ const MAX_STACKED_ASPECT_RATIO = 1.35;
 interface LetterCardProps {
   letter: Letter;
   rect: Rect;
-  onPress: () => void;
+  onSpeak: (clipId: string) => void;
 }
 
 interface CaptionedCardProps extends LetterCardProps {
+  clipId: string;
   thaana: string;
   english: string;
   highlightedGlyph?: string;
@@ -31,11 +32,12 @@ interface CaptionedCardProps extends LetterCardProps {
 function CaptionedCard({
   letter,
   rect,
+  clipId,
   thaana,
   english,
   highlightedGlyph,
   renderFigure,
-  onPress,
+  onSpeak,
 }: CaptionedCardProps): ReactElement {
   const padding = 3 + Math.min(rect.width, rect.height) * 0.02;
   const face = insetRect(
@@ -57,7 +59,7 @@ function CaptionedCard({
       label={`Hear ${english}`}
       radius={RADII.lg}
       style={getRectStyle(rect)}
-      onPress={onPress}>
+      onPress={() => onSpeak(clipId)}>
       <View
         style={[
           styles.figure,
@@ -86,11 +88,12 @@ function CaptionedCard({
   );
 }
 
-export function LetterNameCard(props: LetterCardProps): ReactElement {
+function LetterNameCardView(props: LetterCardProps): ReactElement {
   const {letter} = props;
   return (
     <CaptionedCard
       {...props}
+      clipId={letter.contentId}
       thaana={letter.nameThaana}
       english={letter.nameLatin}
       renderFigure={size => (
@@ -104,11 +107,14 @@ export function LetterNameCard(props: LetterCardProps): ReactElement {
   );
 }
 
-export function PictureWordCard(props: LetterCardProps): ReactElement {
+export const LetterNameCard = memo(LetterNameCardView);
+
+function PictureWordCardView(props: LetterCardProps): ReactElement {
   const {glyph, pictureWord} = props.letter;
   return (
     <CaptionedCard
       {...props}
+      clipId={pictureWord.contentId}
       thaana={pictureWord.thaana}
       english={pictureWord.english}
       highlightedGlyph={glyph}
@@ -118,6 +124,8 @@ export function PictureWordCard(props: LetterCardProps): ReactElement {
     />
   );
 }
+
+export const PictureWordCard = memo(PictureWordCardView);
 
 const styles = StyleSheet.create({
   figure: {

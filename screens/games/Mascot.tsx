@@ -1,4 +1,4 @@
-import {useEffect, type ReactElement} from 'react';
+import {memo, useEffect, type ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import Animated, {
   Easing,
@@ -12,8 +12,7 @@ import {useGameMetrics} from './useGameMetrics';
 const JUMP_DURATION_MS = 900;
 const MIN_SIZE = 72;
 
-/** The dolphin, which jumps whenever jumpCount increases. */
-export function Mascot({jumpCount}: {jumpCount: number}): ReactElement {
+function MascotView({jumpCount}: {jumpCount: number}): ReactElement {
   const {topBar, groundHeight} = useGameMetrics();
   const size = Math.max(MIN_SIZE, groundHeight * 0.86);
   // Without a ground strip, the dolphin waits below the edge of the screen.
@@ -48,6 +47,9 @@ export function Mascot({jumpCount}: {jumpCount: number}): ReactElement {
     </Animated.View>
   );
 }
+
+/** The dolphin, which jumps whenever jumpCount increases. */
+export const Mascot = memo(MascotView);
 
 const styles = StyleSheet.create({
   mascot: {position: 'absolute', pointerEvents: 'none'},

@@ -1,10 +1,7 @@
 import {useMemo, type ReactElement} from 'react';
-import {getRectStyle} from '../../../components/getRectStyle';
 import {useLatestState} from '../../../components/hooks/useLatestState';
 import {useScreenMetrics} from '../../../components/hooks/useScreenMetrics';
 import {useStableCallback} from '../../../components/hooks/useStableCallback';
-import {RoundButton} from '../../../components/RoundButton';
-import {TONES} from '../../../config/theme';
 import {getSyllableClipId} from '../../../content/clips';
 import {useSound} from '../../../contexts/SoundContext';
 import {
@@ -17,6 +14,7 @@ import {
 import {layoutBuildWord} from '../../../domain/games/buildWordLayout';
 import type {BoardProps} from '../defineGame';
 import {HintHand} from '../HintHand';
+import {ListenButton} from '../ListenButton';
 import {Dhoni} from './Dhoni';
 import {Jetty} from './Jetty';
 import {SyllableTile, type TileOutcome} from './SyllableTile';
@@ -99,14 +97,12 @@ export function BuildWordBoard({
       {tiles.map(
         (syllable, index) =>
           !filledSlots.includes(index) && (
-            <RoundButton
+            <ListenButton
               key={index}
-              label={`Hear ${syllable}`}
-              icon="volume-high"
-              tone={TONES.blue}
-              size={targetSize}
-              style={getRectStyle(layout.tiles[index].listenButton)}
-              onPress={() => speakUnlessBlending(getSyllableClipId(syllable))}
+              thaana={syllable}
+              clipId={getSyllableClipId(syllable)}
+              rect={layout.tiles[index].listenButton}
+              onSpeak={speakUnlessBlending}
             />
           ),
       )}

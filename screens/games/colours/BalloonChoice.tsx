@@ -9,7 +9,7 @@ import {Picture} from '../../../components/Picture';
 import {PRESSED_SCALE} from '../../../config/theme';
 import {COLOUR_VALUES} from '../../../content/colours';
 import type {Word} from '../../../content/words';
-import type {ChoiceFaceProps} from '../multipleChoice/ChoiceBoard';
+import type {ChoiceFaceProps} from '../multipleChoice/ChoiceTarget';
 
 /** A floating balloon, which bursts into a splash of its paint. */
 export function BalloonChoice({

@@ -4,8 +4,13 @@ import {Picture} from '../../../components/Picture';
 import type {Word} from '../../../content/words';
 import type {ChoiceItem} from '../../../domain/games/multipleChoice';
 import type {BoardProps} from '../defineGame';
+import type {ChoiceFaceProps} from '../multipleChoice/ChoiceTarget';
 import {PictureChoiceBoard} from '../multipleChoice/PictureChoiceBoard';
 import {BalloonChoice} from './BalloonChoice';
+
+function renderBalloon(props: ChoiceFaceProps<Word>): ReactElement {
+  return <BalloonChoice {...props} />;
+}
 
 export function ColoursBoard(
   props: BoardProps<ChoiceItem<Word>>,
@@ -14,7 +19,7 @@ export function ColoursBoard(
     <PictureChoiceBoard
       {...props}
       choiceAspectRatio={BALLOON_ASPECT_RATIO}
-      renderChoice={faceProps => <BalloonChoice {...faceProps} />}
+      renderChoice={renderBalloon}
       renderSolution={size => (
         <Picture imageId={props.item.answer.contentId} size={size} />
       )}

@@ -1,6 +1,6 @@
 import {union} from 'es-toolkit/array';
 import {range} from 'es-toolkit/math';
-import {useMemo, type ReactElement} from 'react';
+import {useDeferredValue, useMemo, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Card} from '../../../components/Card';
 import {getRectStyle} from '../../../components/getRectStyle';
@@ -34,7 +34,9 @@ export function CountingMat({
   const [tappedIndexes, setTappedIndexes, getTappedIndexes] = useLatestState<
     number[]
   >([]);
-  const markedIndexes = isSolved
+  // The tapped choice responds first, and up to ten badges mount after it.
+  const isCelebrating = useDeferredValue(isSolved);
+  const markedIndexes = isCelebrating
     ? union(tappedIndexes, range(item.count))
     : tappedIndexes;
 
@@ -80,7 +82,7 @@ export function CountingMat({
           index={index}
           rect={cell}
           ordinal={markedIndexes.indexOf(index) + 1}
-          isSolved={isSolved}
+          isSolved={isCelebrating}
           onPress={markPicture}
         />
       ))}

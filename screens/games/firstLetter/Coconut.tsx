@@ -4,7 +4,7 @@ import {LetterGlyph} from '../../../components/LetterGlyph';
 import {Picture} from '../../../components/Picture';
 import {PRESSED_SCALE, TONES} from '../../../config/theme';
 import type {Letter} from '../../../content/letters';
-import type {ChoiceFaceProps} from '../multipleChoice/ChoiceBoard';
+import type {ChoiceFaceProps} from '../multipleChoice/ChoiceTarget';
 
 /** A halved coconut with a letter inside. */
 export function Coconut({

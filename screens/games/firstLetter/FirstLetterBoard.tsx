@@ -5,15 +5,21 @@ import {IconBadge} from '../../../components/IconBadge';
 import {PopIn} from '../../../components/motion/PopIn';
 import {ThaanaText} from '../../../components/ThaanaText';
 import {TONES} from '../../../config/theme';
+import type {Letter} from '../../../content/letters';
 import {splitRows} from '../../../domain/boardLayout';
 import type {FirstLetterItem} from '../../../domain/games/firstLetter';
 import {insetRect} from '../../../domain/geometry';
 import {layoutGrid} from '../../../domain/gridLayout';
 import type {BoardProps} from '../defineGame';
 import {ChoiceBoard} from '../multipleChoice/ChoiceBoard';
+import type {ChoiceFaceProps} from '../multipleChoice/ChoiceTarget';
 import {FramedPicture} from '../multipleChoice/FramedPicture';
 import {PromptCard} from '../multipleChoice/PromptCard';
 import {Coconut} from './Coconut';
+
+function renderCoconut(props: ChoiceFaceProps<Letter>): ReactElement {
+  return <Coconut {...props} />;
+}
 
 export function FirstLetterBoard(
   props: BoardProps<FirstLetterItem>,
@@ -75,7 +81,7 @@ export function FirstLetterBoard(
         gap: isLandscape ? gap * 2 : gap / 2,
       })}
       renderPrompt={renderPrompt}
-      renderChoice={faceProps => <Coconut {...faceProps} />}
+      renderChoice={renderCoconut}
       solvedClipIds={[answer.contentId, word.contentId]}
     />
   );

@@ -67,12 +67,12 @@ export function LetterPage({
             <LetterNameCard
               letter={letter}
               rect={nameRect}
-              onPress={() => speakClip(letter.contentId)}
+              onSpeak={speakClip}
             />
             <PictureWordCard
               letter={letter}
               rect={wordRect}
-              onPress={() => speakClip(letter.pictureWord.contentId)}
+              onSpeak={speakClip}
             />
           </PopIn>
         </SwipeArea>

@@ -1,4 +1,4 @@
-import {memo, useEffect, type ReactElement} from 'react';
+import {memo, useDeferredValue, useEffect, type ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import Animated, {
   Easing,
@@ -38,6 +38,8 @@ function FlipCardView({
 }: FlipCardProps): ReactElement {
   const isFaceUp = status !== 'faceDown';
   const isMatched = status === 'matched';
+  // The hidden front mounts after the board is shown, in time to load its picture.
+  const hasFront = useDeferredValue(true, false);
 
   const angleDeg = useSharedValue(0);
   useEffect(() => {
@@ -82,12 +84,14 @@ function FlipCardView({
             <Animated.View
               aria-hidden={!isFaceUp}
               style={[styles.face, frontStyle]}>
-              <CardFront
-                card={card}
-                size={rect}
-                isMatched={isMatched}
-                isPressed={isPressed}
-              />
+              {hasFront && (
+                <CardFront
+                  card={card}
+                  size={rect}
+                  isMatched={isMatched}
+                  isPressed={isPressed}
+                />
+              )}
             </Animated.View>
           </>
         )}

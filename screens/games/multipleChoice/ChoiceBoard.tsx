@@ -1,4 +1,5 @@
 import {useState, type ReactElement, type ReactNode} from 'react';
+import {useStableCallback} from '../../../components/hooks/useStableCallback';
 import type {EffectClipId} from '../../../content/clips';
 import type {Letter} from '../../../content/letters';
 import type {Word} from '../../../content/words';
@@ -7,19 +8,16 @@ import type {ChoiceItem} from '../../../domain/games/multipleChoice';
 import type {Rect} from '../../../domain/geometry';
 import type {BoardProps} from '../defineGame';
 import {getTapPath, HintHand} from '../HintHand';
-import {ChoiceTarget, type ChoiceOutcome} from './ChoiceTarget';
-
-export interface ChoiceFaceProps<Choice> {
-  choice: Choice;
-  rect: Rect;
-  isPressed: boolean;
-  /** True for the answer once the child has tapped it. */
-  isSelected: boolean;
-}
+import {
+  ChoiceTarget,
+  type ChoiceFaceProps,
+  type ChoiceOutcome,
+} from './ChoiceTarget';
 
 interface ChoiceBoardProps<Choice> extends BoardProps<ChoiceItem<Choice>> {
   choiceRects: Rect[];
   renderPrompt: (isSolved: boolean) => ReactNode;
+  /** Must keep its identity, or every answer renders all choices again. */
   renderChoice: (props: ChoiceFaceProps<Choice>) => ReactNode;
   /** Spoken after the right answer. By default, the answer itself. */
   solvedClipIds?: string[];
@@ -41,7 +39,7 @@ export function ChoiceBoard<Choice extends Letter | Word>({
   const sound = useSound();
   const [isSolved, setIsSolved] = useState(false);
 
-  function selectChoice(choice: Choice): ChoiceOutcome {
+  const selectChoice = useStableCallback((choice: Choice): ChoiceOutcome => {
     const isCorrect = choice === answer;
     if (
       !onAnswer({
@@ -62,25 +60,21 @@ export function ChoiceBoard<Choice extends Letter | Word>({
       sound.playEffect(solvedEffect);
     }
     return 'correct';
-  }
+  });
 
   return (
     <>
       {renderPrompt(isSolved)}
-      {choices.map((choice, index) => {
-        const rect = choiceRects[index];
-        const isSelected = isSolved && choice === answer;
-        return (
-          <ChoiceTarget
-            key={choice.contentId}
-            label={'glyph' in choice ? choice.nameLatin : choice.thaana}
-            rect={rect}
-            isSelected={isSelected}
-            onSelect={() => selectChoice(choice)}>
-            {isPressed => renderChoice({choice, rect, isPressed, isSelected})}
-          </ChoiceTarget>
-        );
-      })}
+      {choices.map((choice, index) => (
+        <ChoiceTarget
+          key={choice.contentId}
+          choice={choice}
+          rect={choiceRects[index]}
+          isSelected={isSolved && choice === answer}
+          onSelect={selectChoice}
+          renderFace={renderChoice}
+        />
+      ))}
       {isHintVisible && (
         <HintHand path={getTapPath(choiceRects[choices.indexOf(answer)])} />
       )}

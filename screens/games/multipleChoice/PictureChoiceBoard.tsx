@@ -12,7 +12,8 @@ import type {ChoiceItem} from '../../../domain/games/multipleChoice';
 import {centerRect, insetRect} from '../../../domain/geometry';
 import {layoutGrid} from '../../../domain/gridLayout';
 import type {BoardProps} from '../defineGame';
-import {ChoiceBoard, type ChoiceFaceProps} from './ChoiceBoard';
+import {ChoiceBoard} from './ChoiceBoard';
+import type {ChoiceFaceProps} from './ChoiceTarget';
 import {PromptCard} from './PromptCard';
 
 interface PictureChoiceBoardProps extends BoardProps<ChoiceItem<Word>> {

@@ -2,9 +2,8 @@ import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 import {Card} from '../../../components/Card';
 import {CheckBadge} from '../../../components/CheckBadge';
-import {getRectStyle} from '../../../components/getRectStyle';
 import {useScreenMetrics} from '../../../components/hooks/useScreenMetrics';
-import {RoundButton} from '../../../components/RoundButton';
+import {useStableCallback} from '../../../components/hooks/useStableCallback';
 import {ThaanaText} from '../../../components/ThaanaText';
 import {RADII, TONES} from '../../../config/theme';
 import type {Word} from '../../../content/words';
@@ -14,7 +13,9 @@ import type {ChoiceItem} from '../../../domain/games/multipleChoice';
 import {centerRect, insetRect, type Rect} from '../../../domain/geometry';
 import {layoutGrid} from '../../../domain/gridLayout';
 import type {BoardProps} from '../defineGame';
-import {ChoiceBoard, type ChoiceFaceProps} from './ChoiceBoard';
+import {ListenButton} from '../ListenButton';
+import {ChoiceBoard} from './ChoiceBoard';
+import type {ChoiceFaceProps} from './ChoiceTarget';
 
 function renderWordCard({
   choice,
@@ -58,29 +59,25 @@ export function WordChoiceBoard({
   });
   const buttonColumnWidth = targetSize + gap * 0.8;
 
-  function speakWord(word: Word): void {
+  const speakWord = useStableCallback((clipId: string) => {
     if (!isLocked) {
-      sound.speak([word.contentId]);
+      sound.speak([clipId]);
       onActivity();
     }
-  }
+  });
 
   return (
     <>
       {item.choices.map((word, index) => (
-        <RoundButton
+        <ListenButton
           key={word.id}
-          label={`Hear ${word.thaana}`}
-          icon="volume-high"
-          tone={TONES.blue}
-          size={targetSize}
-          style={getRectStyle(
-            centerRect(
-              {width: targetSize, height: targetSize},
-              {...rows[index], width: targetSize},
-            ),
+          thaana={word.thaana}
+          clipId={word.contentId}
+          rect={centerRect(
+            {width: targetSize, height: targetSize},
+            {...rows[index], width: targetSize},
           )}
-          onPress={() => speakWord(word)}
+          onSpeak={speakWord}
         />
       ))}
       <ChoiceBoard

@@ -1,5 +1,5 @@
 import {uniqWith} from 'es-toolkit/array';
-import type {ReactElement} from 'react';
+import {useDeferredValue, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Path} from 'react-native-svg';
 import {getRectStyle} from '../../../components/getRectStyle';
@@ -47,7 +47,9 @@ export function FinishedLetter({
   const {canvas, strokes, outlineWidth} = layout;
   const letterPath = strokes.map(formatPathData).join('');
   const shellSize = outlineWidth * 0.8;
-  const shellCenters = getShellCenters(layout);
+  // The shells start at scale 0, so they mount after the letter is shown.
+  const hasShells = useDeferredValue(true, false);
+  const shellCenters = hasShells ? getShellCenters(layout) : [];
   return (
     <PopIn
       testID="finished-letter"

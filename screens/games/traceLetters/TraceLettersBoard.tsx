@@ -1,6 +1,7 @@
 import {useCallback, useMemo, useState, type ReactElement} from 'react';
 import {useLatestState} from '../../../components/hooks/useLatestState';
 import {useScreenMetrics} from '../../../components/hooks/useScreenMetrics';
+import {useStableCallback} from '../../../components/hooks/useStableCallback';
 import {getToneAt} from '../../../config/theme';
 import type {Letter} from '../../../content/letters';
 import {useProgress} from '../../../contexts/ProgressContext';
@@ -47,6 +48,10 @@ export function TraceLettersBoard({
   const {contentId} = letter;
   // Following an outline does not show that the child recognizes the letter.
   const answer = {contentId, isAssisted: true};
+
+  const speakClip = useStableCallback((clipId: string) =>
+    sound.speak([clipId]),
+  );
 
   function passStroke(): void {
     setMissCount(0);
@@ -122,12 +127,12 @@ export function TraceLettersBoard({
       <LetterNameCard
         letter={letter}
         rect={layout.letterCard}
-        onPress={() => sound.speak([contentId])}
+        onSpeak={speakClip}
       />
       <PictureWordCard
         letter={letter}
         rect={layout.pictureCard}
-        onPress={() => sound.speak([letter.pictureWord.contentId])}
+        onSpeak={speakClip}
       />
       {!isFinished && isHintVisible && <HintHand path={strokes[strokeIndex]} />}
     </>
