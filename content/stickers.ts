@@ -1,52 +1,50 @@
 import {getWord, type Word} from './words';
 
-/** The parts of the island scene, from top to bottom. */
-export const STICKER_ZONES = ['sky', 'land', 'sea'] as const;
+// Raising a star count takes the sticker away from children who have it.
+const REQUIRED_STARS = {
+  'coconut-palm': 1,
+  fish: 5,
+  sun: 9,
+  turtle: 14,
+  house: 20,
+  kite: 26,
+  dhoni: 33,
+  'hermit-crab': 40,
+  crow: 48,
+  coral: 57,
+  swing: 66,
+  butterfly: 76,
+  tuna: 87,
+  'young-coconut': 98,
+  rain: 110,
+  dolphin: 123,
+  drum: 136,
+  aeroplane: 150,
+  ray: 165,
+  mosque: 180,
+  moon: 196,
+  flag: 213,
+  rainbow: 231,
+  'whale-shark': 250,
+};
 
-type StickerZone = (typeof STICKER_ZONES)[number];
+/** The id of the sticker's word. */
+export type StickerId = keyof typeof REQUIRED_STARS;
 
 export interface Sticker {
+  id: StickerId;
   word: Word;
-  zone: StickerZone;
+  /** A picture of the word with a white border. */
+  imageId: string;
   requiredStars: number;
 }
 
-// Raising a star count takes the sticker away from children who have it.
-const STICKER_ROWS: [
-  wordId: string,
-  zone: StickerZone,
-  requiredStars: number,
-][] = [
-  ['coconut-palm', 'land', 1],
-  ['fish', 'sea', 5],
-  ['sun', 'sky', 9],
-  ['turtle', 'sea', 14],
-  ['house', 'land', 20],
-  ['kite', 'sky', 26],
-  ['dhoni', 'sea', 33],
-  ['hermit-crab', 'land', 40],
-  ['crow', 'sky', 48],
-  ['coral', 'sea', 57],
-  ['swing', 'land', 66],
-  ['butterfly', 'sky', 76],
-  ['tuna', 'sea', 87],
-  ['young-coconut', 'land', 98],
-  ['rain', 'sky', 110],
-  ['dolphin', 'sea', 123],
-  ['drum', 'land', 136],
-  ['aeroplane', 'sky', 150],
-  ['ray', 'sea', 165],
-  ['mosque', 'land', 180],
-  ['moon', 'sky', 196],
-  ['flag', 'land', 213],
-  ['rainbow', 'sky', 231],
-  ['whale-shark', 'sea', 250],
-];
-
-export const STICKERS: readonly Sticker[] = STICKER_ROWS.map(
-  ([wordId, zone, requiredStars]) => ({
-    word: getWord(wordId),
-    zone,
+/** In the order of unlocking. */
+export const STICKERS: readonly Sticker[] = Object.entries(REQUIRED_STARS).map(
+  ([id, requiredStars]) => ({
+    id: id as StickerId,
+    word: getWord(id),
+    imageId: `sticker-${id}`,
     requiredStars,
   }),
 );

@@ -5,7 +5,11 @@ import {useScreenMetrics} from '../hooks/useScreenMetrics';
 import {Picture} from '../Picture';
 import {Backdrop} from './Backdrop';
 import {SCENES} from './scenes';
-import {layOutGroundSprites, layOutSkyImages} from './spriteLayout';
+import {
+  layOutGroundSprites,
+  layOutHorizonSprites,
+  layOutSkyImages,
+} from './spriteLayout';
 import type {SceneDefinition} from './types';
 
 export type SceneId = keyof typeof SCENES;
@@ -28,7 +32,8 @@ function SceneView({sceneId, groundHeight}: SceneProps): ReactElement {
   };
   const images = [
     ...layOutSkyImages(scene, topBar, screen.isTablet),
-    ...layOutGroundSprites(scene.groundSprites, screen, groundHeight),
+    ...layOutHorizonSprites(scene, screen, groundHeight),
+    ...layOutGroundSprites(scene.groundClusters, screen, groundHeight),
   ];
 
   return (

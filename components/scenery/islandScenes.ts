@@ -18,13 +18,23 @@ export const ISLAND_SCENES = {
       },
       {edge: 'dune', level: 0.38, color: '#B5E388', mascotLevel: -0.4},
     ],
-    groundSprites: [
-      SPRITES.palms,
-      SPRITES.hut,
-      SPRITES.hibiscusBush,
-      SPRITES.palms,
-      SPRITES.hibiscusBush,
-      SPRITES.palms,
+    groundClusters: [
+      {
+        position: 1,
+        sprites: [
+          {...SPRITES.thicket, offset: 0, elevation: 0.16, scale: 0.7},
+          {...SPRITES.hut, offset: 0.9, elevation: 0.07, scale: 0.66},
+          {...SPRITES.hibiscusBush, offset: 1.58, elevation: 0.04, scale: 0.24},
+        ],
+      },
+      {
+        position: 0.1,
+        sprites: [
+          {...SPRITES.thicket, offset: 0.35, elevation: 0.16, scale: 0.56},
+          {...SPRITES.palms, offset: 0, elevation: 0.08, scale: 0.78},
+          {...SPRITES.hibiscusBush, offset: 0.5, elevation: 0.04, scale: 0.24},
+        ],
+      },
     ],
     skyImageIds: ['art-cloud', 'art-sun-and-cloud'],
   },
@@ -44,12 +54,22 @@ export const ISLAND_SCENES = {
       },
       {edge: 'dune', level: 0.58, color: '#FFEEC4', mascotLevel: -0.5},
     ],
-    groundSprites: [
-      SPRITES.parasol,
-      SPRITES.sandcastle,
-      SPRITES.beachBall,
-      SPRITES.starfish,
-      SPRITES.palms,
+    groundClusters: [
+      {
+        position: 1,
+        sprites: [
+          {...SPRITES.thicket, offset: 0.45, elevation: 0.22, scale: 0.66},
+          {...SPRITES.parasol, offset: 0.4, elevation: 0.07, scale: 0.5},
+          {...SPRITES.sandcastle, offset: 0.16, elevation: 0.05, scale: 0.28},
+          {...SPRITES.beachBall, offset: 0, elevation: 0.05, scale: 0.13},
+        ],
+      },
+      {
+        position: 0.12,
+        sprites: [
+          {...SPRITES.thicket, offset: 0, elevation: 0.26, scale: 0.56},
+        ],
+      },
     ],
     skyImageIds: ['art-gulls', 'art-sun-and-cloud'],
   },
@@ -69,12 +89,22 @@ export const ISLAND_SCENES = {
       },
       {edge: 'dune', level: 0.26, color: '#6AD7CE', mascotLevel: 0.68},
     ],
-    groundSprites: [
-      SPRITES.shoreStarfish,
-      SPRITES.shoreShell,
-      SPRITES.ray,
-      SPRITES.shoreCrab,
-      SPRITES.shoreStarfish,
+    groundClusters: [
+      {
+        position: 0.93,
+        sprites: [
+          {...SPRITES.shell, offset: 0, elevation: 0.62, scale: 0.2},
+          {...SPRITES.crab, offset: 0.15, elevation: 0.5, scale: 0.36},
+          {...SPRITES.starfish, offset: 0.62, elevation: 0.5, scale: 0.2},
+        ],
+      },
+      {
+        position: 0.35,
+        sprites: [
+          {...SPRITES.ray, offset: 0, elevation: 0.02, scale: 0.42},
+          {...SPRITES.ray, offset: 0.4, elevation: 0.04, scale: 0.25},
+        ],
+      },
     ],
   },
   village: {
@@ -92,12 +122,22 @@ export const ISLAND_SCENES = {
       },
       {edge: 'dune', level: 0.3, color: '#F5D9A4', mascotLevel: -0.4},
     ],
-    groundSprites: [
-      SPRITES.houses,
-      SPRITES.mosque,
-      SPRITES.palms,
-      SPRITES.houses,
-      SPRITES.hibiscusBush,
+    groundClusters: [
+      {
+        position: 1,
+        sprites: [
+          {...SPRITES.thicket, offset: 0.3, elevation: 0.2, scale: 0.62},
+          {...SPRITES.mosque, offset: 1, elevation: 0.12, scale: 0.74},
+          {...SPRITES.houses, offset: 0, elevation: 0.08, scale: 0.58},
+        ],
+      },
+      {
+        position: 0.14,
+        sprites: [
+          {...SPRITES.thicket, offset: 0, elevation: 0.2, scale: 0.58},
+          {...SPRITES.houses, offset: 0.75, elevation: 0.09, scale: 0.58},
+        ],
+      },
     ],
     skyImageIds: ['art-sun-and-cloud', 'art-cloud'],
   },

@@ -1,6 +1,5 @@
-import {sum} from 'es-toolkit';
 import type {Rect, Size} from '../../domain/geometry';
-import type {SceneDefinition, Sprite} from './types';
+import type {Cluster, SceneDefinition} from './types';
 
 /** A lower ground strip holds no sprites. */
 export const MIN_GROUND_HEIGHT = 48;
@@ -10,7 +9,10 @@ const MIN_STRIP_ASPECT_RATIO = 4.6;
 
 // Multiples of the height of the ground strip.
 const MASCOT_MARGIN = 0.4;
-const MIN_SPRITE_GAP = 0.14;
+const MIN_CLUSTER_GAP = 0.2;
+
+/** Fraction of the horizon sprite that is above the horizon. */
+const HORIZON_SPRITE_RISE = 0.86;
 
 const OPEN_SKY_SCALE = 1.5;
 const SKY_ASPECT_RATIO = 1.8;
@@ -23,31 +25,19 @@ interface PlacedImage extends Rect {
   imageId: string;
 }
 
-function getSpriteWidth(sprite: Sprite, stripHeight: number): number {
-  return sprite.aspectRatio * sprite.scale * stripHeight;
+function getClusterWidth({sprites}: Cluster, stripHeight: number): number {
+  const rightEdges = sprites.map(
+    sprite => sprite.offset + sprite.aspectRatio * sprite.scale,
+  );
+  return Math.max(...rightEdges) * stripHeight;
 }
 
-function selectFittingSprites(
-  sprites: readonly Sprite[],
-  availableWidth: number,
-  stripHeight: number,
-): Sprite[] {
-  const selected: Sprite[] = [];
-  let remainingWidth = availableWidth;
-  for (const sprite of sprites) {
-    const slotWidth =
-      getSpriteWidth(sprite, stripHeight) + MIN_SPRITE_GAP * stripHeight;
-    if (slotWidth <= remainingWidth) {
-      selected.push(sprite);
-      remainingWidth -= slotWidth;
-    }
-  }
-  return selected;
-}
-
-/** Spreads the sprites that fit over the ground strip, right of the mascot. */
+/**
+ * Places the clusters that fit in the ground strip, right of the mascot. A
+ * cluster that is wider than the strip continues past the right screen edge.
+ */
 export function layOutGroundSprites(
-  sprites: readonly Sprite[],
+  clusters: readonly Cluster[],
   screen: Size,
   groundHeight: number,
 ): PlacedImage[] {
@@ -58,18 +48,44 @@ export function layOutGroundSprites(
     groundHeight,
     screen.width / MIN_STRIP_ASPECT_RATIO,
   );
-  const availableWidth =
-    screen.width - groundHeight - MASCOT_MARGIN * stripHeight;
-  const selected = selectFittingSprites(sprites, availableWidth, stripHeight);
-  const widths = selected.map(sprite => getSpriteWidth(sprite, stripHeight));
-  const gap = (availableWidth - sum(widths)) / selected.length;
-  return selected.map((sprite, index) => ({
-    imageId: sprite.imageId,
-    x: screen.width - sum(widths.slice(0, index + 1)) - (index + 0.5) * gap,
-    y: screen.height - (sprite.elevation + sprite.scale) * stripHeight,
-    width: widths[index],
-    height: sprite.scale * stripHeight,
-  }));
+  const startX = groundHeight + MASCOT_MARGIN * stripHeight;
+  const images: PlacedImage[] = [];
+  let maxRightX = Infinity;
+  for (const cluster of clusters) {
+    const width = getClusterWidth(cluster, stripHeight);
+    const freeWidth = Math.max(0, screen.width - startX - width);
+    const x = startX + cluster.position * freeWidth;
+    if (x + width > maxRightX) {
+      break;
+    }
+    images.push(
+      ...cluster.sprites.map(sprite => ({
+        imageId: sprite.imageId,
+        x: x + sprite.offset * stripHeight,
+        y: screen.height - (sprite.elevation + sprite.scale) * stripHeight,
+        width: sprite.aspectRatio * sprite.scale * stripHeight,
+        height: sprite.scale * stripHeight,
+      })),
+    );
+    maxRightX = x - MIN_CLUSTER_GAP * stripHeight;
+  }
+  return images;
+}
+
+export function layOutHorizonSprites(
+  {horizonSprite}: SceneDefinition,
+  screen: Size,
+  groundHeight: number,
+): PlacedImage[] {
+  if (!horizonSprite) {
+    return [];
+  }
+  const width = Math.min(screen.width * 0.42, groundHeight * 0.9);
+  const height = width / horizonSprite.aspectRatio;
+  const y = screen.height - groundHeight - height * HORIZON_SPRITE_RISE;
+  return [
+    {imageId: horizonSprite.imageId, x: screen.width - width, y, width, height},
+  ];
 }
 
 export function layOutSkyImages(

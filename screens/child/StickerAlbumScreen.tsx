@@ -1,21 +1,18 @@
-import {useEffect, useState, type ReactElement} from 'react';
+import {useEffect, useMemo, useState, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {getAreaBelowHeader} from '../../components/Header';
 import {useScreenMetrics} from '../../components/hooks/useScreenMetrics';
 import {StarCount} from '../../components/StarCount';
 import {COLORS, RADII} from '../../config/theme';
-import type {Word} from '../../content/words';
+import type {Sticker} from '../../content/stickers';
 import {useChildren} from '../../contexts/ChildrenContext';
 import {useSound} from '../../contexts/SoundContext';
-import {
-  findNextSticker,
-  isUnlocked,
-  layoutStickers,
-} from '../../domain/stickers';
+import {findNextSticker, isUnlocked} from '../../domain/stickers';
 import type {ScreenProps} from '../routes';
 import {ChildHeader} from './ChildHeader';
+import {getIslandLayout} from './stickers/getIslandLayout';
 import {IslandBackdrop} from './stickers/IslandBackdrop';
-import {LockedSticker} from './stickers/LockedSticker';
+import {StickerGift} from './stickers/StickerGift';
+import {StickerWord} from './stickers/StickerWord';
 import {UnlockedSticker} from './stickers/UnlockedSticker';
 
 export function StickerAlbumScreen({
@@ -24,34 +21,36 @@ export function StickerAlbumScreen({
   const {activeChild} = useChildren();
   const sound = useSound();
   const metrics = useScreenMetrics();
-  const [selectedWord, setSelectedWord] = useState<Word | null>(null);
+  const layout = useMemo(() => getIslandLayout(metrics), [metrics]);
+  const [selectedSticker, setSelectedSticker] = useState<Sticker | null>(null);
 
   useEffect(() => {
     sound.speak(['word-island']);
     return sound.stopSpeech;
   }, [sound]);
 
-  function selectWord(word: Word): void {
-    setSelectedWord(word);
-    sound.speak([word.contentId]);
+  function selectSticker(sticker: Sticker, clipId: string): void {
+    setSelectedSticker(sticker);
+    sound.speak([clipId]);
   }
 
   if (!activeChild) {
     return null;
   }
 
-  const {width, height, gap, targetSize} = metrics;
-  const stickerArea = getAreaBelowHeader(metrics);
+  const {gap, targetSize} = metrics;
+  const unlockedSlots = layout.slots.filter(slot =>
+    isUnlocked(slot.sticker, activeChild.stars),
+  );
+  const selectedSlot = unlockedSlots.find(
+    slot => slot.sticker === selectedSticker,
+  );
   const nextSticker = findNextSticker(activeChild.stars);
+  const giftSlot = layout.slots.find(slot => slot.sticker === nextSticker);
 
   return (
     <View style={styles.screen}>
-      <IslandBackdrop
-        width={width}
-        height={height}
-        zonesTop={stickerArea.y}
-        zonesHeight={stickerArea.height}
-      />
+      <IslandBackdrop layout={layout} />
       <ChildHeader child={activeChild} onBack={() => navigation.popTo('Home')}>
         <View
           style={[
@@ -61,23 +60,25 @@ export function StickerAlbumScreen({
           <StarCount count={activeChild.stars} size={targetSize * 0.37} />
         </View>
       </ChildHeader>
-      {layoutStickers(stickerArea).map(({sticker, rect}) =>
-        isUnlocked(sticker, activeChild.stars) ? (
-          <UnlockedSticker
-            key={sticker.word.id}
-            word={sticker.word}
-            rect={rect}
-            isWordVisible={sticker.word === selectedWord}
-            onPress={() => selectWord(sticker.word)}
-          />
-        ) : (
-          <LockedSticker
-            key={sticker.word.id}
-            sticker={sticker}
-            rect={rect}
-            isNext={sticker === nextSticker}
-          />
-        ),
+      {unlockedSlots.map(slot => (
+        <UnlockedSticker
+          key={slot.sticker.id}
+          slot={slot}
+          onPress={() =>
+            selectSticker(slot.sticker, slot.sticker.word.contentId)
+          }
+        />
+      ))}
+      {giftSlot && (
+        <StickerGift
+          slot={giftSlot}
+          starCount={activeChild.stars}
+          isSelected={giftSlot.sticker === selectedSticker}
+          onPress={() => selectSticker(giftSlot.sticker, 'word-gift')}
+        />
+      )}
+      {selectedSlot && (
+        <StickerWord slot={selectedSlot} bounds={layout.bounds} />
       )}
     </View>
   );

@@ -1,5 +1,5 @@
 import {icons} from '@iconify-json/noto';
-import {wrapInSvg} from './svg';
+import {addOutline, wrapInSvg} from './svg';
 
 /** Noto icons that illustrate no word, keyed by image id. */
 export const EXTRA_NOTO_ICONS: Readonly<Record<string, string>> = {
@@ -19,16 +19,7 @@ const PALE_ICONS = new Set([
   'tooth',
 ]);
 
-function addOutline(body: string): string {
-  return `<filter id="outline" color-interpolation-filters="sRGB">
-    <feGaussianBlur in="SourceAlpha" stdDeviation="1"/>
-    <feComponentTransfer result="spread"><feFuncA type="linear" slope="14" intercept="-1"/></feComponentTransfer>
-    <feFlood flood-color="#AEBBC7"/>
-    <feComposite in2="spread" operator="in"/>
-    <feComposite in="SourceGraphic"/>
-  </filter>
-  <g filter="url(#outline)">${body}</g>`;
-}
+const PALE_ICON_OUTLINE = {color: '#AEBBC7', blurRadius: 1};
 
 export function getNotoSvg(iconName: string): string {
   const icon = icons.icons[iconName];
@@ -39,7 +30,7 @@ export function getNotoSvg(iconName: string): string {
   }
   const {body, width = icons.width, height = icons.height} = icon;
   return wrapInSvg(
-    PALE_ICONS.has(iconName) ? addOutline(body) : body,
+    PALE_ICONS.has(iconName) ? addOutline(body, PALE_ICON_OUTLINE) : body,
     width,
     height,
   );

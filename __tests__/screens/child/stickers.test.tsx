@@ -1,4 +1,5 @@
 import {screen} from '@testing-library/react-native';
+import {getWord} from '../../../content/words';
 import {playToReward, renderGame, renderHome} from '../../../test/childActions';
 import {pressButton} from '../../../test/device';
 import {findWordDriver} from '../../../test/gameDrivers/multipleChoice';
@@ -32,6 +33,36 @@ test('a sticker speaks its word', async () => {
   await pressButton('fish');
 
   expect(audio.getCurrentSource('speech')).toEqual({clipId: 'word-fish'});
+});
+
+test('a sticker shows its word', async () => {
+  await renderAlbum(6);
+
+  await pressButton('fish');
+
+  expect(screen.getByText(getWord('fish').thaana)).toBeOnTheScreen();
+});
+
+test('the gift speaks the word for gift', async () => {
+  const {audio} = await renderAlbum(0);
+
+  await pressButton('Next sticker at 1 star');
+
+  expect(audio.getCurrentSource('speech')).toEqual({clipId: 'word-gift'});
+});
+
+test('the gift shows the silhouette of the next sticker', async () => {
+  await renderAlbum(6);
+
+  await pressButton('Next sticker at 9 stars');
+
+  expect(screen.getByTestId('word-sun')).toBeOnTheScreen();
+});
+
+test('a full island has no gift', async () => {
+  await renderAlbum(250);
+
+  expect(screen.queryByLabelText(/^Next sticker/)).toBeNull();
 });
 
 test('the reward shows the sticker that the round unlocked', async () => {
