@@ -14,7 +14,14 @@ interface ParentPageProps {
   footer?: ReactNode;
   /** A dialog that covers the page. */
   overlay?: ReactNode;
+  /** Drawn behind the header and the content. */
+  backdrop?: ReactNode;
   scrollRef?: Ref<ScrollView>;
+}
+
+/** Returns the horizontal space between the safe area and the page's content. */
+export function usePageMargin(): number {
+  return useScreenMetrics().isTablet ? SPACING.xxl : SPACING.md;
 }
 
 export function ParentPage({
@@ -23,15 +30,15 @@ export function ParentPage({
   children,
   footer,
   overlay,
+  backdrop,
   scrollRef,
 }: ParentPageProps): ReactElement {
   const {insets, isTablet} = useScreenMetrics();
   const gap = isTablet ? SPACING.xl : SPACING.md;
-  const margin = isTablet ? SPACING.xxl : SPACING.md;
+  const margin = usePageMargin();
   const padding = {
     paddingLeft: insets.left + margin,
     paddingRight: insets.right + margin,
-    paddingBottom: insets.bottom + gap,
   };
 
   return (
@@ -40,6 +47,7 @@ export function ParentPage({
         behavior="padding"
         aria-hidden={Boolean(overlay)}
         style={styles.page}>
+        {backdrop}
         <Header onBack={onBack}>
           <AppText
             role="heading"
@@ -58,7 +66,11 @@ export function ParentPage({
           contentContainerStyle={[
             styles.content,
             padding,
-            {gap, paddingTop: gap},
+            {
+              gap,
+              paddingTop: gap,
+              paddingBottom: footer ? gap : insets.bottom + gap,
+            },
           ]}>
           {children}
         </ScrollView>

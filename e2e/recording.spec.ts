@@ -1,6 +1,7 @@
 import {expect, test} from '@playwright/test';
 import {getButton, tapButtons, openGame} from './childActions';
 import {addChild, passGate} from './parentActions';
+import {TABLETS} from './tours/devices';
 
 /** Runs in the page. Logs each audio element that plays to its end. */
 function installPlaybackLog() {
@@ -66,6 +67,7 @@ test.describe('with the microphone permission', () => {
     await recordAndKeep(page);
 
     await tapButtons(page, 'Delete');
+    await getButton(page.getByRole('dialog'), 'Delete').tap();
     await getButton(page, 'Haa, default').waitFor();
     await tapButtons(page, 'Play');
 
@@ -82,6 +84,18 @@ test('Record without the permission offers the system settings', async ({
   await tapButtons(page, 'Record');
 
   await expect(getButton(page, 'Open Settings')).toBeVisible();
+});
+
+test('all 24 letters are in view on a landscape tablet', async ({page}) => {
+  const session = await page.context().newCDPSession(page);
+  const {insets} = TABLETS[0];
+  await session.send('Emulation.setSafeAreaInsetsOverride', {insets});
+
+  await openRecorder(page);
+
+  await expect(getButton(page, 'Chaviyani, default')).toBeInViewport({
+    ratio: 0.99,
+  });
 });
 
 for (const viewport of [

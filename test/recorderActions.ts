@@ -1,6 +1,7 @@
+import {screen} from '@testing-library/react-native';
 import {openDatabase} from '../storage/openDatabase';
 import {listRecordings, saveRecording} from '../storage/recordingRepository';
-import {advanceTime, pressButton} from './device';
+import {advanceTime, pressButton, pressElement} from './device';
 import {passGate} from './parentActions';
 import {renderApp} from './renderApp';
 
@@ -36,9 +37,19 @@ export async function renderRecorder({recordedIds = [], ...options} = {}) {
   return services;
 }
 
+export function selectTopic(name) {
+  return pressElement(screen.getByRole('tab', {name}));
+}
+
 /** Records the selected item, without keeping the draft. */
 export async function recordDraft(durationMs = 500) {
   await pressButton('Record');
   await advanceTime(durationMs);
   await pressButton('Stop');
+}
+
+/** Presses Delete, and then the confirm dialog's Delete. */
+export async function deleteSelectedRecording() {
+  await pressButton('Delete');
+  await pressButton('Delete');
 }

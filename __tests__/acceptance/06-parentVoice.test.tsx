@@ -2,7 +2,11 @@ import {screen} from '@testing-library/react-native';
 import {listRecordings} from '../../storage/recordingRepository';
 import {openGame} from '../../test/childActions';
 import {pressButton} from '../../test/device';
-import {recordDraft, renderRecorder} from '../../test/recorderActions';
+import {
+  deleteSelectedRecording,
+  recordDraft,
+  renderRecorder,
+} from '../../test/recorderActions';
 
 async function openLetterFromRecorder(letterName) {
   await pressButton('Back');
@@ -47,7 +51,7 @@ describe('6. Parent voice', () => {
   });
 
   test('after Delete, Learn the letters plays the default audio', async () => {
-    await pressButton('Delete');
+    await deleteSelectedRecording();
 
     await openLetterFromRecorder('noonu');
 

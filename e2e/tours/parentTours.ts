@@ -3,35 +3,31 @@ import {openGate, passGate} from '../parentActions';
 import {PHONES, TABLETS} from './devices';
 import {pauseClock} from './runTour';
 
+/** Approximate heights of the iOS keyboard, by screen width. */
+const KEYBOARD_HEIGHTS = {320: 216, 390: 291, 820: 337, 844: 171, 1180: 422};
+
+/** The browser has no keyboard. The shortened landscape tablet gets the phone layout. */
+const DEVICES_SHORTENED_BY_KEYBOARD = [...PHONES, ...TABLETS].map(
+  ({width, height, insets}) => ({
+    width,
+    height: height - KEYBOARD_HEIGHTS[width],
+    insets: {...insets, bottom: 0},
+  }),
+);
+
 async function openParentMenu(page, scenario) {
   await page.goto(scenario ? `/?scenario=${scenario}` : '/');
   await passGate(page);
 }
 
-/** A change between the phone and the tablet layout would end the recording. */
-function createRecorderTour(devices) {
-  return async (page, visitState) => {
-    await openParentMenu(page);
-    await tapButtons(page, 'Voice recordings');
-    await page.getByRole('tab', {name: 'Sea life'}).click();
-    await visitState('recorder-words', {devices});
-    await page.getByRole('tab', {name: 'Letters'}).click();
-    await visitState('recorder-letters', {devices});
-    await tapButtons(page, 'Noonu, default', 'Record');
-    await getButton(page, 'Open Settings').waitFor();
-    await visitState('recorder-denied', {devices});
-    await page.context().grantPermissions(['microphone']);
-    await tapButtons(page, 'Record');
-    await getButton(page, 'Stop').waitFor();
-    await visitState('recorder-recording', {devices, delayMs: 2000});
-    await tapButtons(page, 'Stop', 'Keep');
-    await page.getByText('Saved', {exact: true}).waitFor();
-    await visitState('recorder-saved', {devices});
-    await pauseClock(page);
-    await tapButtons(page, 'Record');
-    await getButton(page, 'Stop').press('Enter');
-    await visitState('recorder-too-short', {devices});
-  };
+async function recordWholeTopic(page) {
+  const itemCount = await page
+    .getByRole('button', {name: /, default$/})
+    .count();
+  for (let index = 1; index < itemCount; index += 1) {
+    await tapButtons(page, 'Record', 'Stop', 'Keep', 'Next');
+  }
+  await tapButtons(page, 'Record', 'Stop', 'Keep');
 }
 
 export const PARENT_TOURS = {
@@ -52,11 +48,13 @@ export const PARENT_TOURS = {
     await visitState('editor-new');
     await tapButtons(page, 'Save');
     await visitState('editor-error');
+    await visitState('editor-error-emulated-keyboard', {
+      devices: DEVICES_SHORTENED_BY_KEYBOARD,
+    });
     await page.getByRole('textbox').fill('Aisha');
     await tapButtons(page, 'Back');
     await visitState('editor-discard-dialog');
-    await page.getByRole('dialog').getByRole('button').first().click();
-    await tapButtons(page, 'Save');
+    await tapButtons(page, 'Keep editing', 'Save');
     await getButton(page, 'Settings').waitFor();
     await visitState('menu-one-child');
   },
@@ -105,8 +103,45 @@ export const PARENT_TOURS = {
     await visitState('add-time');
   },
 
-  'recorder on a tablet': createRecorderTour(TABLETS),
-  'recorder on a phone': createRecorderTour(PHONES),
+  async recorder(page, visitState) {
+    await openParentMenu(page);
+    await tapButtons(page, 'Voice recordings');
+    await page.getByRole('tab', {name: 'Sea life'}).click();
+    await visitState('recorder-words');
+    await page.getByRole('tab', {name: 'Letters'}).click();
+    await visitState('recorder-letters');
+    await tapButtons(page, 'Noonu, default', 'Record');
+    await getButton(page, 'Open Settings').waitFor();
+    await visitState('recorder-denied');
+    await page.context().grantPermissions(['microphone']);
+    await tapButtons(page, 'Record');
+    await getButton(page, 'Stop').waitFor();
+    await visitState('recorder-recording', {delayMs: 2000});
+    await tapButtons(page, 'Stop', 'Back');
+    await visitState('recorder-discard-dialog');
+    await tapButtons(page, 'Not yet', 'Keep');
+    await page.getByText('Saved', {exact: true}).waitFor();
+    await visitState('recorder-saved');
+    await tapButtons(page, 'Delete');
+    await visitState('recorder-delete-dialog');
+    await tapButtons(page, 'Cancel');
+    await pauseClock(page);
+    await tapButtons(page, 'Record');
+    await getButton(page, 'Stop').press('Enter');
+    await visitState('recorder-too-short');
+  },
+
+  async 'recorder at the end of a topic'(page, visitState) {
+    await page.context().grantPermissions(['microphone']);
+    await openParentMenu(page);
+    await tapButtons(page, 'Voice recordings', 'Chaviyani, default');
+    await tapButtons(page, 'Record', 'Stop', 'Keep', 'Next');
+    await visitState('recorder-finish-partial');
+    await page.getByRole('tab', {name: 'Shapes'}).click();
+    await recordWholeTopic(page);
+    await page.getByText(/are in your voice/).waitFor();
+    await visitState('recorder-finish');
+  },
 
   async 'start-up failure'(page, visitState) {
     await page.addInitScript('delete IDBObjectStore.prototype.put');

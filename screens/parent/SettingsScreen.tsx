@@ -1,7 +1,6 @@
-import {useState, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import {Button} from '../../components/Button';
-import {ConfirmDialog} from '../../components/ConfirmDialog';
 import {useScreenMetrics} from '../../components/hooks/useScreenMetrics';
 import {Panel} from '../../components/Panel';
 import {ParentPage} from '../../components/ParentPage';
@@ -14,6 +13,7 @@ import {Columns} from './Columns';
 import {InfoRow} from './InfoRow';
 import {SwitchRow} from './settings/SwitchRow';
 import {useDeleteAllData} from './settings/useDeleteAllData';
+import {useConfirmDialog} from './useConfirmDialog';
 
 export function SettingsScreen({
   navigation,
@@ -21,24 +21,24 @@ export function SettingsScreen({
   const {settings, updateSettings} = useSettings();
   const {isTablet} = useScreenMetrics();
   const deleteAllData = useDeleteAllData();
-  const [isConfirming, setIsConfirming] = useState(false);
+  const {confirmDialog, requestConfirmation} = useConfirmDialog();
 
-  const dialog = isConfirming && (
-    <ConfirmDialog
-      icon="trash-can"
-      title="Delete all data?"
-      message="Every child, all stars and progress, your recordings and your settings will be deleted. This cannot be undone."
-      confirmLabel="Delete everything"
-      onCancel={() => setIsConfirming(false)}
-      onConfirm={() => {
-        setIsConfirming(false);
-        deleteAllData();
-      }}
-    />
-  );
+  function confirmDeleteAllData(): void {
+    requestConfirmation({
+      icon: 'trash-can',
+      title: 'Delete all data?',
+      message:
+        'Every child, all stars and progress, your recordings and your settings will be deleted. This cannot be undone.',
+      confirmLabel: 'Delete everything',
+      onConfirm: deleteAllData,
+    });
+  }
 
   return (
-    <ParentPage title="Settings" onBack={navigation.goBack} overlay={dialog}>
+    <ParentPage
+      title="Settings"
+      onBack={navigation.goBack}
+      overlay={confirmDialog}>
       <Columns
         left={
           <>
@@ -87,7 +87,7 @@ export function SettingsScreen({
               label="Delete all data"
               icon="trash-can"
               tone={TONES.coral}
-              onPress={() => setIsConfirming(true)}
+              onPress={confirmDeleteAllData}
             />
           </Panel>
         }

@@ -1,7 +1,6 @@
 import {useState, type ReactElement} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {AppText} from '../../../components/AppText';
-import {useScreenMetrics} from '../../../components/hooks/useScreenMetrics';
 import {ProgressBar} from '../../../components/ProgressBar';
 import {SPACING, TONES} from '../../../config/theme';
 import type {Topic} from '../../../content/topics';
@@ -9,12 +8,15 @@ import {useRecordings} from '../../../contexts/RecordingsContext';
 import {ItemTile} from './ItemTile';
 import {
   getTopicItems,
+  getUnrecordedItems,
   LETTERS_TOPIC,
   type RecordableItem,
 } from './recordableItems';
 
 /** Divisors of 24, so that the letters fill every row. */
 const COLUMN_COUNTS = [8, 6, 4, 3, 2];
+const TILE_GAP = SPACING.sm;
+const MIN_LETTER_TILE_WIDTH = 84;
 /** Fits the longest title, "Grandmother", on one line. */
 const MIN_WORD_TILE_WIDTH = 104;
 
@@ -31,19 +33,15 @@ export function ItemGrid({
   onSelect,
 }: ItemGridProps): ReactElement {
   const {recordings} = useRecordings();
-  const {isTablet, width} = useScreenMetrics();
-  const {fontScale} = useWindowDimensions();
+  const {width, fontScale} = useWindowDimensions();
   const [gridWidth, setGridWidth] = useState(width);
 
   const items = getTopicItems(topic);
-  const customCount = items.filter(item =>
-    recordings.has(item.contentId),
-  ).length;
-  const gap = isTablet ? SPACING.md : SPACING.sm;
-  const minLetterTileWidth = isTablet ? 92 : 84;
+  const customCount =
+    items.length - getUnrecordedItems(topic, recordings).length;
   const minTileWidth =
-    topic === LETTERS_TOPIC ? minLetterTileWidth : MIN_WORD_TILE_WIDTH;
-  const maxColumnCount = gridWidth / (minTileWidth * fontScale + gap);
+    topic === LETTERS_TOPIC ? MIN_LETTER_TILE_WIDTH : MIN_WORD_TILE_WIDTH;
+  const maxColumnCount = gridWidth / (minTileWidth * fontScale + TILE_GAP);
   const columnCount = COLUMN_COUNTS.find(count => count <= maxColumnCount) ?? 1;
 
   return (
@@ -58,14 +56,14 @@ export function ItemGrid({
       </View>
       <ProgressBar fraction={customCount / items.length} tone={TONES.green} />
       <View
-        style={[styles.grid, {marginHorizontal: -gap / 2}]}
+        style={styles.grid}
         onLayout={event => setGridWidth(event.nativeEvent.layout.width)}>
         {items.map(item => (
           <View
             key={item.contentId}
             style={{
               width: Math.floor(gridWidth / columnCount),
-              padding: gap / 2,
+              padding: TILE_GAP / 2,
             }}>
             <ItemTile
               item={item}
@@ -90,5 +88,9 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: SPACING.md,
   },
-  grid: {flexDirection: 'row-reverse', flexWrap: 'wrap'},
+  grid: {
+    flexDirection: 'row-reverse',
+    flexWrap: 'wrap',
+    marginHorizontal: -TILE_GAP / 2,
+  },
 });

@@ -1,48 +1,52 @@
 import type {ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {ScrollView, StyleSheet, View} from 'react-native';
 import {SPACING} from '../../../config/theme';
 import {ItemPrompt} from './ItemPrompt';
-import type {RecordableItem} from './recordableItems';
 import {RecorderActions} from './RecorderActions';
 import {StatusBanner} from './StatusBanner';
+import {TopicFinish} from './TopicFinish';
 import {TransportControls} from './TransportControls';
-import type {Microphone} from './useMicrophone';
-import {useRecorder} from './useRecorder';
+import type {Recorder} from './useRecorder';
 import {useRecorderLayout} from './useRecorderLayout';
 
 interface ItemRecorderProps {
-  item: RecordableItem;
-  microphone: Microphone;
-  onNext: () => void;
+  recorder: Recorder;
+  onDelete: () => void;
 }
 
+/** Fills its parent. The controls stay in view, and the text above them scrolls. */
 export function ItemRecorder({
-  item,
-  microphone,
-  onNext,
+  recorder,
+  onDelete,
 }: ItemRecorderProps): ReactElement {
-  const recorder = useRecorder(item.contentId, microphone);
-  const hasTwoColumns = useRecorderLayout().isPromptBesideControls;
+  const {isPromptBesideControls} = useRecorderLayout();
+  const {item, status, isCustom} = recorder;
 
+  if (status === 'topic-finished') {
+    return <TopicFinish topic={item.topic} onSelect={recorder.selectItem} />;
+  }
+
+  const prompt = <ItemPrompt item={item} isCustom={isCustom} />;
   return (
-    <View style={[styles.recorder, hasTwoColumns && styles.columns]}>
-      <View style={hasTwoColumns ? styles.promptColumn : styles.promptRow}>
-        <ItemPrompt item={item} isCustom={recorder.isCustom} />
-      </View>
-      <View style={[styles.controls, hasTwoColumns && styles.controlsColumn]}>
-        <StatusBanner status={recorder.status} />
-        <TransportControls recorder={recorder} />
-        <RecorderActions recorder={recorder} onNext={onNext} />
+    <View style={styles.recorder}>
+      {isPromptBesideControls && (
+        <View style={styles.promptColumn}>{prompt}</View>
+      )}
+      <View style={styles.controlsColumn}>
+        <ScrollView nestedScrollEnabled contentContainerStyle={styles.content}>
+          {!isPromptBesideControls && prompt}
+          <StatusBanner status={status} />
+        </ScrollView>
+        <TransportControls recorder={recorder} onDelete={onDelete} />
+        <RecorderActions recorder={recorder} />
       </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  recorder: {flexGrow: 1, gap: SPACING.md},
-  columns: {flexDirection: 'row'},
-  promptRow: {flexGrow: 1},
+  recorder: {flex: 1, flexDirection: 'row', gap: SPACING.md},
   promptColumn: {flex: 2},
-  controls: {gap: SPACING.md},
-  controlsColumn: {flex: 3},
+  controlsColumn: {flex: 3, gap: SPACING.md},
+  content: {flexGrow: 1, justifyContent: 'center', gap: SPACING.sm},
 });

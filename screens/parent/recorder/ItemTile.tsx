@@ -3,7 +3,7 @@ import {StyleSheet} from 'react-native';
 import {AppText} from '../../../components/AppText';
 import {CardButton} from '../../../components/CardButton';
 import {ThaanaText} from '../../../components/ThaanaText';
-import {COLORS, SPACING, TONES} from '../../../config/theme';
+import {COLORS, TONES} from '../../../config/theme';
 import {ItemArtwork} from './ItemArtwork';
 import type {RecordableItem} from './recordableItems';
 import {VoiceTag} from './VoiceTag';
@@ -36,7 +36,7 @@ export function ItemTile({
       edgeHeight={4}
       style={styles.tile}
       faceStyle={[styles.face, isSelected && {borderColor: item.tone.edge}]}>
-      <ItemArtwork item={item} size={52} />
+      <ItemArtwork item={item} size={50} />
       {!item.letter && (
         <ThaanaText size={22} maxWidth={minWidth - 2 * BORDER_WIDTH}>
           {item.thaana}
@@ -54,7 +54,7 @@ const styles = StyleSheet.create({
   tile: {flexGrow: 1},
   face: {
     gap: 2,
-    paddingVertical: SPACING.sm,
+    paddingVertical: 6,
     borderWidth: BORDER_WIDTH,
     borderColor: COLORS.border,
   },

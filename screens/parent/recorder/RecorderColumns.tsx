@@ -1,4 +1,4 @@
-import {useEffect, useRef, type ReactElement, type ReactNode} from 'react';
+import type {ReactElement, ReactNode} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {useScreenMetrics} from '../../../components/hooks/useScreenMetrics';
 import {Panel} from '../../../components/Panel';
@@ -6,6 +6,7 @@ import {RADII, SPACING} from '../../../config/theme';
 import {ItemGrid} from './ItemGrid';
 import type {RecordableItem} from './recordableItems';
 import {RecordingTips} from './RecordingTips';
+import {useRecorderLayout} from './useRecorderLayout';
 
 interface RecorderColumnsProps {
   selectedItem: RecordableItem;
@@ -20,18 +21,14 @@ export function RecorderColumns({
   children,
 }: RecorderColumnsProps): ReactElement {
   const {isLandscape} = useScreenMetrics();
-  const listRef = useRef<ScrollView>(null);
+  const {areTipsVisible} = useRecorderLayout();
   const {topic} = selectedItem;
-
-  useEffect(() => {
-    listRef.current?.scrollTo({y: 0, animated: false});
-  }, [topic]);
 
   return (
     <View style={styles.container}>
       <View style={styles.columns}>
         <ScrollView
-          ref={listRef}
+          key={topic.id}
           nestedScrollEnabled
           style={styles.list}
           contentContainerStyle={styles.listContent}>
@@ -41,13 +38,10 @@ export function RecorderColumns({
             onSelect={onSelect}
           />
         </ScrollView>
-        <ScrollView
-          nestedScrollEnabled
-          style={[styles.recorder, isLandscape && styles.wideRecorder]}
-          contentContainerStyle={styles.recorderContent}>
+        <View style={[styles.recorder, isLandscape && styles.wideRecorder]}>
           <Panel style={styles.panel}>{children}</Panel>
-          {!isLandscape && <RecordingTips />}
-        </ScrollView>
+          {areTipsVisible && <RecordingTips />}
+        </View>
       </View>
     </View>
   );
@@ -68,8 +62,7 @@ const styles = StyleSheet.create({
   },
   list: {flex: 1},
   listContent: {paddingHorizontal: SPACING.md, paddingBottom: SPACING.sm},
-  recorder: {flexGrow: 0, flexShrink: 0, width: 340},
+  recorder: {width: 340, gap: SPACING.xl},
   wideRecorder: {width: 390},
-  recorderContent: {flexGrow: 1, gap: SPACING.xl},
-  panel: {flexGrow: 1, borderRadius: RADII.xl},
+  panel: {flex: 1, borderRadius: RADII.xl},
 });

@@ -1,12 +1,10 @@
-import {useState, type ReactElement, type ReactNode} from 'react';
-import {ScrollView, StyleSheet} from 'react-native';
+import type {ReactElement, ReactNode} from 'react';
+import {StyleSheet} from 'react-native';
 import {useBackHandler} from '../../../components/hooks/useBackHandler';
-import {useForegroundTimeout} from '../../../components/hooks/useForegroundTimeout';
 import {PopIn} from '../../../components/motion/PopIn';
 import {Overlay} from '../../../components/Overlay';
 import {RoundButton} from '../../../components/RoundButton';
 import {COLORS, RADII, SPACING} from '../../../config/theme';
-import {DOUBLE_TAP_MS} from './useRecorder';
 
 interface RecorderDialogProps {
   onClose: () => void;
@@ -19,18 +17,11 @@ export function RecorderDialog({
   children,
 }: RecorderDialogProps): ReactElement {
   useBackHandler(onClose);
-  // The second tap of a double tap on a tile must not reach Record or Delete.
-  const [isLocked, setIsLocked] = useState(true);
-  useForegroundTimeout(() => setIsLocked(false), DOUBLE_TAP_MS);
 
   return (
     <Overlay label="Recorder">
-      <PopIn
-        initialScale={0.95}
-        style={[styles.dialog, isLocked && styles.locked]}>
-        <ScrollView contentContainerStyle={styles.content}>
-          {children}
-        </ScrollView>
+      <PopIn initialScale={0.95} style={styles.dialog}>
+        {children}
         <RoundButton
           label="Close"
           icon="close"
@@ -45,14 +36,13 @@ export function RecorderDialog({
 
 const styles = StyleSheet.create({
   dialog: {
-    flexShrink: 1,
+    flex: 1,
     width: '100%',
     maxWidth: 660,
+    maxHeight: 580,
+    padding: SPACING.md,
     borderRadius: RADII.xl,
-    overflow: 'hidden',
     backgroundColor: COLORS.card,
   },
-  locked: {pointerEvents: 'box-only'},
-  content: {padding: SPACING.md},
   closeButton: {position: 'absolute', top: 20, left: 20},
 });

@@ -6,7 +6,10 @@ import type {IconName} from '../../../components/Icon';
 import {IconBadge} from '../../../components/IconBadge';
 import {COLORS, RADII, SPACING, TONES, type Tone} from '../../../config/theme';
 import {Countdown} from './Countdown';
-import type {RecorderStatus} from './useRecorder';
+import type {ItemStatus} from './useRecorder';
+
+/** Keeps the countdown in view above the controls on a small phone. */
+const MAX_FONT_SCALE = 1.4;
 
 interface Message {
   icon: IconName;
@@ -22,7 +25,7 @@ const REVIEW_MESSAGE: Message = {
   detail: 'Tap Keep to use it, or Record to try again.',
 };
 
-const MESSAGES: Record<RecorderStatus, Message> = {
+const MESSAGES: Record<ItemStatus, Message> = {
   idle: {
     icon: 'account-voice',
     tone: TONES.white,
@@ -82,7 +85,7 @@ const MESSAGES: Record<RecorderStatus, Message> = {
   },
 };
 
-export function StatusBanner({status}: {status: RecorderStatus}): ReactElement {
+export function StatusBanner({status}: {status: ItemStatus}): ReactElement {
   const {icon, tone, title, detail} = MESSAGES[status];
   // A screen reader's announcement would be captured by the open microphone.
   const isMicrophoneOpen = status === 'starting' || status === 'recording';
@@ -100,8 +103,12 @@ export function StatusBanner({status}: {status: RecorderStatus}): ReactElement {
         />
       )}
       <View style={styles.text}>
-        <AppText variant="label">{title}</AppText>
-        <AppText variant="caption">{detail}</AppText>
+        <AppText variant="label" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          {title}
+        </AppText>
+        <AppText variant="caption" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          {detail}
+        </AppText>
       </View>
     </View>
   );

@@ -3,6 +3,7 @@ import {ScrollView, StyleSheet, View} from 'react-native';
 import {AppText} from '../../../components/AppText';
 import {CardButton} from '../../../components/CardButton';
 import {useScreenMetrics} from '../../../components/hooks/useScreenMetrics';
+import {usePageMargin} from '../../../components/ParentPage';
 import {Picture} from '../../../components/Picture';
 import {COLORS, RADII, SPACING, TONES} from '../../../config/theme';
 import type {Topic} from '../../../content/topics';
@@ -21,7 +22,7 @@ export function TopicTabs({
   const scrollRef = useRef<ScrollView>(null);
   const tabCentersRef = useRef(new Map<Topic, number>());
   // The tabs scroll across the page's margin, to the edge of the safe area.
-  const pageMargin = isTablet ? SPACING.xxl : SPACING.md;
+  const pageMargin = usePageMargin();
 
   useEffect(() => {
     const centerX = tabCentersRef.current.get(selectedTopic) ?? 0;

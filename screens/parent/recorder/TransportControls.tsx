@@ -1,10 +1,12 @@
 import type {ComponentProps, ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../../components/AppText';
-import {useScreenMetrics} from '../../../components/hooks/useScreenMetrics';
 import {RoundButton} from '../../../components/RoundButton';
 import {SPACING, TONES} from '../../../config/theme';
 import type {Recorder} from './useRecorder';
+
+const RECORD_BUTTON_SIZE = 78;
+const SIDE_BUTTON_SIZE = 56;
 
 function CaptionedButton(
   props: ComponentProps<typeof RoundButton>,
@@ -24,18 +26,20 @@ function CaptionedButton(
   );
 }
 
+interface TransportControlsProps {
+  recorder: Recorder;
+  onDelete: () => void;
+}
+
 /** Play, Record or Stop, and Delete. */
 export function TransportControls({
   recorder,
-}: {
-  recorder: Recorder;
-}): ReactElement {
-  const {isTablet} = useScreenMetrics();
-  const {status, isCustom} = recorder;
+  onDelete,
+}: TransportControlsProps): ReactElement {
+  const {status, isCustom, hasDraft} = recorder;
   const isRecording = status === 'recording';
   const isPending = status === 'starting' || status === 'saving';
   const isBusy = isRecording || isPending;
-  const sideButtonSize = isTablet ? 64 : 56;
 
   return (
     <View style={styles.row}>
@@ -43,7 +47,7 @@ export function TransportControls({
         label="Play"
         icon="play"
         tone={TONES.blue}
-        size={sideButtonSize}
+        size={SIDE_BUTTON_SIZE}
         isDisabled={isBusy}
         onPress={recorder.playCurrent}
       />
@@ -51,7 +55,7 @@ export function TransportControls({
         label={isRecording ? 'Stop' : 'Record'}
         icon={isRecording ? 'stop' : 'microphone'}
         tone={isRecording ? TONES.yellow : TONES.pink}
-        size={isTablet ? 92 : 78}
+        size={RECORD_BUTTON_SIZE}
         isDisabled={isPending}
         onPress={isRecording ? recorder.stopRecording : recorder.startRecording}
       />
@@ -59,9 +63,9 @@ export function TransportControls({
         label="Delete"
         icon="trash-can-outline"
         tone={TONES.sand}
-        size={sideButtonSize}
-        isDisabled={isBusy || !isCustom || status === 'recorded'}
-        onPress={recorder.deleteRecording}
+        size={SIDE_BUTTON_SIZE}
+        isDisabled={isBusy || !isCustom || hasDraft}
+        onPress={onDelete}
       />
     </View>
   );

@@ -3,6 +3,7 @@ import {getToneAt, type Tone} from '../../../config/theme';
 import {LETTERS, type Letter} from '../../../content/letters';
 import {TOPICS, type Topic} from '../../../content/topics';
 import {WORDS} from '../../../content/words';
+import type {Recording} from '../../../domain/types';
 
 /** A letter or a word that a parent can record. */
 export interface RecordableItem {
@@ -52,7 +53,29 @@ export function getTopicItems(topic: Topic): RecordableItem[] {
   return ITEMS.filter(item => item.topic === topic);
 }
 
-/** Continues into the next topic, and wraps from the last word to the letters. */
-export function getNextItem(item: RecordableItem): RecordableItem {
-  return ITEMS[(ITEMS.indexOf(item) + 1) % ITEMS.length];
+export function getUnrecordedItems(
+  topic: Topic,
+  recordings: ReadonlyMap<string, Recording>,
+): RecordableItem[] {
+  return getTopicItems(topic).filter(item => !recordings.has(item.contentId));
+}
+
+/** Returns the first item without a recording, so that a parent can resume. */
+export function getInitialItem(
+  topic: Topic,
+  recordings: ReadonlyMap<string, Recording>,
+): RecordableItem {
+  return getUnrecordedItems(topic, recordings)[0] ?? getTopicItems(topic)[0];
+}
+
+/** Returns undefined for the last item of a topic. */
+export function getNextItem(item: RecordableItem): RecordableItem | undefined {
+  const items = getTopicItems(item.topic);
+  return items[items.indexOf(item) + 1];
+}
+
+/** Wraps from the last topic to the letters. */
+export function getNextTopic(topic: Topic): Topic {
+  const nextIndex = RECORDABLE_TOPICS.indexOf(topic) + 1;
+  return RECORDABLE_TOPICS[nextIndex % RECORDABLE_TOPICS.length];
 }

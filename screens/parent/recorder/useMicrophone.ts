@@ -9,7 +9,7 @@ import {
   type RecordingSession,
 } from '../../../services/sound/recordingSession';
 
-export interface Microphone {
+interface Microphone {
   /** Requests the permission until it is granted. Sessions never overlap. */
   startSession(onStart: () => void): RecordingSession;
   openSettings(): void;

@@ -10,11 +10,16 @@ import type {
   RecordingResult,
   RecordingSession,
 } from '../../../services/sound/recordingSession';
-import type {Microphone} from './useMicrophone';
+import {
+  getInitialItem,
+  getNextItem,
+  getUnrecordedItems,
+  LETTERS_TOPIC,
+  type RecordableItem,
+} from './recordableItems';
+import {useMicrophone} from './useMicrophone';
 
-export const DOUBLE_TAP_MS = 350;
-
-export type RecorderStatus =
+export type ItemStatus =
   | 'idle'
   | 'starting'
   | 'recording'
@@ -24,34 +29,45 @@ export type RecorderStatus =
   | 'deleted';
 
 export interface Recorder {
-  status: RecorderStatus;
+  item: RecordableItem;
+  status: ItemStatus | 'topic-finished';
   isCustom: boolean;
+  hasDraft: boolean;
+  /** Discards the draft of the previous item. */
+  selectItem(item: RecordableItem): void;
+  /** Finishes the topic after its last item. */
+  selectNextItem(): void;
   startRecording(): void;
   stopRecording(): void;
   /** Plays the draft if there is one, and otherwise what children hear. */
   playCurrent(): void;
+  /** Finishes the topic when item was its only one without a recording. */
   keepDraft(): void;
+  /** Also cancels a recording in progress. */
   discardDraft(): void;
   deleteRecording(): void;
   openSettings(): void;
 }
 
-/** The recorder of one contentId. Key the calling component by contentId. */
-export function useRecorder(
-  contentId: string,
-  microphone: Microphone,
-): Recorder {
+/** Holds the selected item and the state of its recording. */
+export function useRecorder(): Recorder {
   const {audio} = useServices();
   const {recordings, keepRecording, removeRecording} = useRecordings();
   const sound = useSound();
+  const microphone = useMicrophone();
   const isForeground = useIsForeground();
-  const [status, setStatus] = useState<RecorderStatus>('idle');
+  const [item, setItem] = useState(() =>
+    getInitialItem(LETTERS_TOPIC, recordings),
+  );
+  const [status, setStatus] = useState<Recorder['status']>('idle');
   const sessionRef = useRef<RecordingSession | null>(null);
   const draftRef = useRef<Draft | null>(null);
-  const stoppedAtMsRef = useRef(-Infinity);
+  const {contentId, topic} = item;
+  const isCustom = recordings.has(contentId);
 
   const releaseResources = useStableCallback(() => {
     sessionRef.current?.cancel();
+    sessionRef.current = null;
     sound.stopSpeech();
     if (draftRef.current) {
       audio.delete(draftRef.current.filePath).catch(noop);
@@ -66,21 +82,49 @@ export function useRecorder(
     }
   }, [status, isForeground]);
 
+  function discardDraft(): void {
+    releaseResources();
+    setStatus('idle');
+  }
+
+  function selectItem(newItem: RecordableItem): void {
+    // A failed write restores the draft, which must stay with its own item.
+    if (status !== 'saving') {
+      discardDraft();
+      setItem(newItem);
+    }
+  }
+
+  function selectNextItem(): void {
+    const nextItem = getNextItem(item);
+    if (nextItem) {
+      selectItem(nextItem);
+    } else {
+      releaseResources();
+      setStatus('topic-finished');
+    }
+  }
+
   async function startRecording(): Promise<void> {
-    // Record replaces Stop, so a double tap on Stop would discard the draft.
-    const isDoubleTap =
-      performance.now() - stoppedAtMsRef.current < DOUBLE_TAP_MS;
-    if (sessionRef.current || isDoubleTap) {
+    if (sessionRef.current) {
       return;
     }
     releaseResources();
     setStatus('starting');
-    sessionRef.current = microphone.startSession(() => setStatus('recording'));
-    const result = await sessionRef.current.result;
+    // Once released, a session is no longer in sessionRef and sets no status.
+    const session = microphone.startSession(() => {
+      if (sessionRef.current === session) {
+        setStatus('recording');
+      }
+    });
+    sessionRef.current = session;
+    const result = await session.result;
+    if (sessionRef.current !== session) {
+      return;
+    }
     sessionRef.current = null;
     setStatus(result.status);
     if (result.status === 'recorded') {
-      stoppedAtMsRef.current = performance.now();
       draftRef.current = result.draft;
       playCurrent();
     }
@@ -99,34 +143,44 @@ export function useRecorder(
     if (!draft) {
       return;
     }
+    const completesTopic =
+      !isCustom && getUnrecordedItems(topic, recordings).length === 1;
     // Cleared during the write, so that unmounting cannot delete a saved file.
     draftRef.current = null;
     setStatus('saving');
-    const isSaved = await keepRecording({...draft, contentId});
-    draftRef.current = isSaved ? null : draft;
-    setStatus(isSaved ? 'kept' : 'recorded');
+    if (await keepRecording({...draft, contentId})) {
+      setStatus(completesTopic ? 'topic-finished' : 'kept');
+    } else {
+      draftRef.current = draft;
+      setStatus('recorded');
+    }
+  }
+
+  async function deleteRecording(): Promise<void> {
+    sound.stopSpeech();
+    if (await removeRecording(contentId)) {
+      setStatus('deleted');
+    }
+  }
+
+  function openSettings(): void {
+    microphone.openSettings();
+    setStatus('idle');
   }
 
   return {
+    item,
     status,
-    isCustom: recordings.has(contentId),
+    isCustom,
+    hasDraft: status === 'recorded',
+    selectItem,
+    selectNextItem,
     startRecording,
     stopRecording: () => sessionRef.current?.stop(),
     playCurrent,
     keepDraft,
-    discardDraft() {
-      releaseResources();
-      setStatus('idle');
-    },
-    async deleteRecording() {
-      sound.stopSpeech();
-      if (await removeRecording(contentId)) {
-        setStatus('deleted');
-      }
-    },
-    openSettings() {
-      microphone.openSettings();
-      setStatus('idle');
-    },
+    discardDraft,
+    deleteRecording,
+    openSettings,
   };
 }

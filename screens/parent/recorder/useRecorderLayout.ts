@@ -2,14 +2,14 @@ import {useWindowDimensions} from 'react-native';
 import {useScreenMetrics} from '../../../components/hooks/useScreenMetrics';
 
 const SIDE_BY_SIDE_MIN_SIZE = {width: 700, height: 696};
-/** Safe-area heights at which the large prompt leaves the controls in view. */
-const LARGE_PROMPT_MIN_HEIGHT = {sideBySide: 820, dialog: 640};
+/** At a font scale of 1. */
+const TIPS_MIN_HEIGHT = 960;
 
 interface RecorderLayout {
   /** When false, the recorder opens in a dialog over the list. */
   isSideBySide: boolean;
-  isPromptCompact: boolean;
   isPromptBesideControls: boolean;
+  areTipsVisible: boolean;
 }
 
 export function useRecorderLayout(): RecorderLayout {
@@ -19,12 +19,10 @@ export function useRecorderLayout(): RecorderLayout {
   const isSideBySide =
     width >= SIDE_BY_SIDE_MIN_SIZE.width &&
     safeHeight >= SIDE_BY_SIDE_MIN_SIZE.height;
-  const largePromptMinHeight =
-    LARGE_PROMPT_MIN_HEIGHT[isSideBySide ? 'sideBySide' : 'dialog'];
 
   return {
     isSideBySide,
-    isPromptCompact: safeHeight < largePromptMinHeight * Math.max(1, fontScale),
     isPromptBesideControls: isLandscape && !isSideBySide,
+    areTipsVisible: safeHeight >= TIPS_MIN_HEIGHT * fontScale,
   };
 }

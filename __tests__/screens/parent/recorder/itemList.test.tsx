@@ -6,17 +6,19 @@ import {
   getTopicItems,
   RECORDABLE_TOPICS,
 } from '../../../../screens/parent/recorder/recordableItems';
-import {DOUBLE_TAP_MS} from '../../../../screens/parent/recorder/useRecorder';
 import {listRecordings} from '../../../../storage/recordingRepository';
 import {
-  advanceTime,
+  doubleTap,
   PHONE_SIZE,
   pressAndroidBack,
   pressButton,
-  pressElement,
   resizeWindow,
 } from '../../../../test/device';
-import {recordDraft, renderRecorder} from '../../../../test/recorderActions';
+import {
+  recordDraft,
+  renderRecorder,
+  selectTopic,
+} from '../../../../test/recorderActions';
 
 function getSelectedLabel(role) {
   return screen.getByRole(role, {selected: true}).props.accessibilityLabel;
@@ -60,18 +62,9 @@ describe('on a tablet', () => {
     expect(getSelectedLabel('button')).toBe('Shaviyani, default');
   });
 
-  test('Next continues from the last letter to the first topic', async () => {
-    await renderRecorder();
-    await pressButton('Chaviyani, default');
-
-    await pressButton('Next');
-
-    expect(getSelectedLabel('tab')).toBe('Family');
-  });
-
   test('records a word of the selected topic', async () => {
     const {database} = await renderRecorder();
-    await pressElement(screen.getByRole('tab', {name: 'Sea life'}));
+    await selectTopic('Sea life');
     await pressButton('Crab, default');
 
     await recordDraft();
@@ -83,11 +76,50 @@ describe('on a tablet', () => {
   });
 });
 
+describe('after Keep on the only letter without a recording', () => {
+  beforeEach(async () => {
+    await renderRecorder({
+      recordedIds: LETTERS.slice(1).map(letter => letter.contentId),
+    });
+    await recordDraft();
+    await pressButton('Keep');
+  });
+
+  test('shows that the topic is complete', () => {
+    expect(
+      screen.getByText('All 24 letters are in your voice'),
+    ).toBeOnTheScreen();
+  });
+
+  test('one tap selects the next topic', async () => {
+    await pressButton('Next: Family');
+
+    expect(getSelectedLabel('tab')).toBe('Family');
+  });
+});
+
+describe('after Next on the last letter, with letters left to record', () => {
+  beforeEach(async () => {
+    await renderRecorder({recordedIds: ['letter-haa']});
+    await pressButton('Chaviyani, default');
+    await pressButton('Next');
+  });
+
+  test('shows the count of recorded letters', () => {
+    expect(screen.getByText('1 of 24 letters recorded')).toBeOnTheScreen();
+  });
+
+  test('"Record the rest" selects the first letter without a recording', async () => {
+    await pressButton('Record the rest');
+
+    expect(getSelectedLabel('button')).toBe('Shaviyani, default');
+  });
+});
+
 describe('on a phone', () => {
   async function renderDialog() {
     const services = await renderRecorder({size: PHONE_SIZE});
     await pressButton('Raa, default');
-    await advanceTime(DOUBLE_TAP_MS);
     return services;
   }
 
@@ -117,16 +149,30 @@ describe('on a phone', () => {
     });
   }
 
-  test('the second tap of a double tap on a tile does not delete', async () => {
-    const {database} = await renderRecorder({
-      size: PHONE_SIZE,
-      recordedIds: ['letter-raa'],
-    });
+  test('Close asks before it discards a draft', async () => {
+    await renderDialog();
+    await recordDraft();
 
-    await pressButton('Raa, custom');
-    await pressButton('Delete');
+    await pressButton('Close');
 
-    expect(await listRecordings(database)).toHaveLength(1);
+    expect(screen.getByText('Discard this recording?')).toBeOnTheScreen();
+  });
+
+  test('Close cancels a recording in progress', async () => {
+    const {audio} = await renderDialog();
+    await pressButton('Record');
+
+    await pressButton('Close');
+
+    expect(audio.isRecording).toBe(false);
+  });
+
+  test('a double tap on a tile does not start a recording', async () => {
+    const {audio} = await renderRecorder({size: PHONE_SIZE});
+
+    await doubleTap('Raa, default', 'Record');
+
+    expect(audio.isRecording).toBe(false);
   });
 
   test('recording continues through a rotation', async () => {

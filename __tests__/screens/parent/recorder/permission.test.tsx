@@ -26,6 +26,7 @@ test('requests the permission only on the first Record', async () => {
   const {microphonePermission} = await renderRecorder();
 
   await recordDraft();
+  await pressButton('Keep');
   await pressButton('Raa, default');
   await recordDraft();
 

@@ -1,13 +1,21 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import {delay} from 'es-toolkit/promise';
-import {DOUBLE_TAP_MS} from '../../../../screens/parent/recorder/useRecorder';
+import {DOUBLE_TAP_MS} from '../../../../components/doubleTapFilter';
 import {WRITE_FAILED_MESSAGE} from '../../../../contexts/useStorageWrite';
 import {listRecordings} from '../../../../storage/recordingRepository';
-import {advanceTime, pressButton, setAppState} from '../../../../test/device';
 import {
+  advanceTime,
+  doubleTap,
+  pressAndroidBack,
+  pressButton,
+  setAppState,
+} from '../../../../test/device';
+import {
+  deleteSelectedRecording,
   listSavedFilePaths,
   recordDraft,
   renderRecorder,
+  selectTopic,
 } from '../../../../test/recorderActions';
 
 const EARLIER_PATH = 'letter-haa.m4a';
@@ -65,6 +73,15 @@ describe('duration', () => {
     await renderRecorder();
 
     await recordDraft(299);
+
+    expect(screen.getByText(/too short/)).toBeOnTheScreen();
+  });
+
+  test('the earliest Stop that is not a double tap is too short after a slow start', async () => {
+    const {audio} = await renderRecorder();
+    addLatency(audio, 'record', 200);
+
+    await doubleTap('Record', 'Stop', DOUBLE_TAP_MS);
 
     expect(screen.getByText(/too short/)).toBeOnTheScreen();
   });
@@ -178,6 +195,18 @@ describe('Keep', () => {
     expect(await audio.listFiles()).toEqual([DRAFT_PATH]);
   });
 
+  test('keeps the item selected during the write', async () => {
+    const {database} = await renderRecorder();
+    await recordDraft();
+    addLatency(database, 'execute', 100);
+
+    await pressButton('Keep');
+    await pressButton('Raa, default');
+    await advanceTime(100);
+
+    expect(screen.getByRole('button', {name: 'Haa, custom'})).toBeSelected();
+  });
+
   test('keeps its file when the parent leaves during the write', async () => {
     const {audio, database} = await renderRecorder();
     await recordDraft();
@@ -225,25 +254,64 @@ describe('a failed Keep', () => {
 
 describe('a draft is temporary', () => {
   const EXITS = [
-    ['leaving the screen', () => pressButton('Back')],
+    ['the Back button', () => pressButton('Back')],
+    ['Android back', pressAndroidBack],
     ['selecting another item', () => pressButton('Raa, default')],
-    ['the background', () => setAppState('background')],
+    ['selecting another topic', () => selectTopic('Family')],
   ];
 
-  test.each([...EXITS, ['Discard', () => pressButton('Discard')]])(
-    '%s leaves only the earlier recording',
-    async (_name, abandonDraft) => {
-      const {audio, database} = await renderRecordedLetter();
-      await recordDraft(2000);
+  describe.each(EXITS)('%s asks first', (_name, leaveDraft) => {
+    let audio;
+    let database;
 
-      await abandonDraft();
+    beforeEach(async () => {
+      ({audio, database} = await renderRecordedLetter());
+      await recordDraft();
+      await leaveDraft();
+    });
 
-      expect(await listSavedFilePaths(database)).toEqual([EARLIER_PATH]);
+    test('"Not yet" lets the parent keep the draft', async () => {
+      await pressButton('Not yet');
+      await pressButton('Keep');
+
+      expect(await listSavedFilePaths(database)).toEqual([DRAFT_PATH]);
+    });
+
+    test('"Discard" leaves only the earlier recording', async () => {
+      await pressButton('Discard');
+
       expect(await audio.listFiles()).toEqual([EARLIER_PATH]);
-    },
-  );
+    });
+  });
 
-  test.each([...EXITS, ['an incoming call', () => setAppState('inactive')]])(
+  test('"Discard" after Back returns to the menu', async () => {
+    await renderRecorder();
+    await recordDraft();
+
+    await pressButton('Back');
+    await pressButton('Discard');
+
+    expect(screen.getByRole('heading', {name: 'Grown-ups'})).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['Discard', () => pressButton('Discard')],
+    ['the background', () => setAppState('background')],
+  ])('%s leaves only the earlier recording', async (_name, abandonDraft) => {
+    const {audio, database} = await renderRecordedLetter();
+    await recordDraft(2000);
+
+    await abandonDraft();
+
+    expect(await listSavedFilePaths(database)).toEqual([EARLIER_PATH]);
+    expect(await audio.listFiles()).toEqual([EARLIER_PATH]);
+  });
+
+  test.each([
+    ...EXITS,
+    ['an incoming call', () => setAppState('inactive')],
+    ['the background', () => setAppState('background')],
+  ])(
     '%s cancels a recording in progress',
     async (_name, interruptRecording) => {
       const {audio} = await renderRecordedLetter();
@@ -260,7 +328,6 @@ describe('a draft is temporary', () => {
   test('recording again replaces the draft', async () => {
     const {audio} = await renderRecorder();
     await recordDraft();
-    await advanceTime(DOUBLE_TAP_MS);
 
     await recordDraft();
 
@@ -269,10 +336,19 @@ describe('a draft is temporary', () => {
 });
 
 describe('Delete', () => {
+  test('changes nothing when cancelled', async () => {
+    const {database} = await renderRecordedLetter();
+
+    await pressButton('Delete');
+    await pressButton('Cancel');
+
+    expect(await listSavedFilePaths(database)).toEqual([EARLIER_PATH]);
+  });
+
   test('removes the row and the file', async () => {
     const {audio, database} = await renderRecordedLetter();
 
-    await pressButton('Delete');
+    await deleteSelectedRecording();
 
     expect(await listRecordings(database)).toEqual([]);
     expect(await audio.listFiles()).toEqual([]);
@@ -282,14 +358,14 @@ describe('Delete', () => {
     const {audio, database} = await renderRecordedLetter();
     database.failWrites = true;
 
-    await pressButton('Delete');
+    await deleteSelectedRecording();
 
     expect(await audio.listFiles()).toEqual([EARLIER_PATH]);
   });
 });
 
 describe('fast taps', () => {
-  test('a double tap on Record makes one recording', async () => {
+  test('two presses of Record before a render make one recording', async () => {
     const {audio} = await renderRecorder();
 
     await pressTwice('Record');
@@ -298,13 +374,31 @@ describe('fast taps', () => {
     expect(await audio.listFiles()).toEqual([DRAFT_PATH]);
   });
 
+  test('a double tap on Record does not stop the recording', async () => {
+    const {audio} = await renderRecorder();
+
+    await doubleTap('Record', 'Stop');
+
+    expect(audio.isRecording).toBe(true);
+  });
+
   test('a double tap on Stop does not start a new recording', async () => {
     const {audio} = await renderRecorder();
-    await recordDraft();
-
     await pressButton('Record');
+    await advanceTime(500);
+
+    await doubleTap('Stop', 'Record');
 
     expect(await audio.listFiles()).toEqual([DRAFT_PATH]);
+  });
+
+  test('a double tap on Discard does not select the next item', async () => {
+    await renderRecorder();
+    await recordDraft();
+
+    await doubleTap('Discard', 'Next');
+
+    expect(screen.getByRole('button', {name: 'Haa, default'})).toBeSelected();
   });
 
   test('a double tap on Keep writes once', async () => {
