@@ -7,7 +7,7 @@ export type RouteParams = {
   Home: undefined;
   Game: {gameId: GameId; nextGameIds?: GameId[]};
   StickerAlbum: undefined;
-  Gate: {destination: 'ParentMenu' | 'AddTime'};
+  Gate: {destination: 'ParentMenu' | 'AddTime' | 'ChildEditor'};
   ParentMenu: undefined;
   AddTime: undefined;
   ChildEditor: {childId?: string};

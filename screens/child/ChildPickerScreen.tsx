@@ -47,10 +47,6 @@ export function ChildPickerScreen({
     }
   }
 
-  function openGate(): void {
-    navigation.navigate('Gate', {destination: 'ParentMenu'});
-  }
-
   const {insets, gap, targetSize} = metrics;
   const {
     titleArea,
@@ -96,7 +92,12 @@ export function ChildPickerScreen({
             onSelect={openHome}
           />
         ) : (
-          <EmptyPicker size={contentSize} onOpenGate={openGate} />
+          <EmptyPicker
+            size={contentSize}
+            onOpenGate={() =>
+              navigation.navigate('Gate', {destination: 'ChildEditor'})
+            }
+          />
         )}
       </View>
       <RoundButton
@@ -107,7 +108,7 @@ export function ChildPickerScreen({
           styles.lock,
           {top: insets.top + gap, right: insets.right + gap},
         ]}
-        onPress={openGate}
+        onPress={() => navigation.navigate('Gate', {destination: 'ParentMenu'})}
       />
     </View>
   );

@@ -44,14 +44,14 @@ const CREDIT_ROWS: readonly InfoRowProps[] = [
     tone: TONES.green,
     label: 'Words',
     description:
-      "Checked against the Dhivehi Academy's Radheef, GATITOS (CC BY 4.0) and other dictionaries. Not yet reviewed by a native speaker.",
+      "Checked against the Dhivehi Academy's Radheef, Google's GATITOS (CC BY 4.0) and other dictionaries. Not yet reviewed by a native speaker.",
   },
   {
     icon: 'account-voice',
     tone: TONES.purple,
     label: 'Voices and music',
     description:
-      "Computer voices made with Festival's NSK (GPL 2 or later) and CMU SLT voices. Instruments from FluidR3 (MIT).",
+      "Festival's Telugu NSK voice by IIT Madras (GPL 2 or later), CMU ARCTIC SLT (CMU and BSD licences) and Frank Wen's FluidR3 (MIT).",
   },
   {
     icon: 'palette',
@@ -65,7 +65,13 @@ const CREDIT_ROWS: readonly InfoRowProps[] = [
     tone: TONES.yellow,
     label: 'Fonts',
     description:
-      'Noto Sans Thaana, Baloo 2 and Quicksand (SIL Open Font License).',
+      'Noto Sans Thaana, Baloo 2 and Quicksand (SIL Open Font License 1.1).',
+  },
+  {
+    icon: 'code-tags',
+    tone: TONES.blue,
+    label: 'Software',
+    description: 'React Native, Expo and other libraries (MIT).',
   },
 ];
 
@@ -85,9 +91,13 @@ function renderSection(
 export function AboutScreen({navigation}: ScreenProps<'About'>): ReactElement {
   return (
     <ParentPage title="About" onBack={navigation.goBack}>
-      <AppBanner logoHeight={72} />
       <Columns
-        left={renderSection('Privacy', PRIVACY_ROWS)}
+        left={
+          <>
+            <AppBanner logoHeight={72} />
+            {renderSection('Privacy', PRIVACY_ROWS)}
+          </>
+        }
         right={renderSection('Credits', CREDIT_ROWS)}
       />
     </ParentPage>

@@ -4,21 +4,17 @@ import type {ScrollView} from 'react-native';
 import {useScreenMetrics} from '../../components/hooks/useScreenMetrics';
 import {ParentPage} from '../../components/ParentPage';
 import {useChildren} from '../../contexts/ChildrenContext';
+import type {Child} from '../../domain/types';
 import type {ScreenProps} from '../routes';
 import {Columns} from './Columns';
 import {AvatarField} from './editor/AvatarField';
 import {AvatarPreview} from './editor/AvatarPreview';
 import {ChildDataPanel} from './editor/ChildDataPanel';
 import {DailyLimitField} from './editor/DailyLimitField';
-import {EditorDialog, type EditorDialogId} from './editor/EditorDialog';
 import {NameField} from './editor/NameField';
 import {useChildForm} from './editor/useChildForm';
 import {FooterButton} from './FooterButton';
-
-interface OpenDialog {
-  dialogId: EditorDialogId;
-  onConfirm: () => void;
-}
+import {useConfirmDialog} from './useConfirmDialog';
 
 export function ChildEditorScreen({
   navigation,
@@ -29,14 +25,21 @@ export function ChildEditorScreen({
     useChildren();
   const child = children.find(({id}) => id === childId);
   const {isTablet, isLandscape} = useScreenMetrics();
-  const [dialog, setDialog] = useState<OpenDialog | null>(null);
+  const {confirmDialog, requestConfirmation} = useConfirmDialog();
   const [isClosing, setIsClosing] = useState(false);
   const {form, hasUnsavedChanges} = useChildForm(child, isClosing);
   const scrollRef = useRef<ScrollView>(null);
   const hasStartedWrite = useRef(false);
 
   usePreventRemove(hasUnsavedChanges, () =>
-    setDialog({dialogId: 'discard', onConfirm: () => setIsClosing(true)}),
+    requestConfirmation({
+      icon: 'pencil-off',
+      title: 'Leave without saving?',
+      message: 'The changes that you made here will be lost.',
+      cancelLabel: 'Keep editing',
+      confirmLabel: 'Discard',
+      onConfirm: () => setIsClosing(true),
+    }),
   );
 
   // Leaves in an effect, once a render has turned usePreventRemove off.
@@ -58,6 +61,28 @@ export function ChildEditorScreen({
     }
   }
 
+  function confirmResetStars({id}: Child): void {
+    requestConfirmation({
+      icon: 'star-off',
+      title: 'Reset stars?',
+      message:
+        'Stars go back to 0, and the stickers that they unlocked are locked again. Learning progress stays.',
+      confirmLabel: 'Reset',
+      onConfirm: () => resetStars(id),
+    });
+  }
+
+  function confirmDeleteChild({id, name}: Child): void {
+    requestConfirmation({
+      icon: 'trash-can',
+      title: `Delete ${name}?`,
+      message:
+        'Their stars, stickers, progress and play time will be deleted. This cannot be undone.',
+      confirmLabel: 'Delete',
+      onConfirm: () => writeAndClose(() => deleteChild(id)),
+    });
+  }
+
   const saveProfile = form.handleSubmit(
     profile =>
       writeAndClose(() =>
@@ -77,9 +102,7 @@ export function ChildEditorScreen({
       onBack={navigation.goBack}
       scrollRef={scrollRef}
       footer={hasFooter && saveButton}
-      overlay={
-        dialog && <EditorDialog {...dialog} onClose={() => setDialog(null)} />
-      }>
+      overlay={confirmDialog}>
       <Columns
         left={
           <>
@@ -89,29 +112,16 @@ export function ChildEditorScreen({
         }
         right={
           <>
-            {isTablet && isLandscape && (
-              <AvatarPreview
-                control={form.control}
-                size={childId ? 110 : 210}
-              />
+            {isTablet && isLandscape && !childId && (
+              <AvatarPreview control={form.control} />
             )}
             <DailyLimitField control={form.control} />
             {!hasFooter && saveButton}
             {child && (
               <ChildDataPanel
                 starCount={child.stars}
-                onResetStars={() =>
-                  setDialog({
-                    dialogId: 'resetStars',
-                    onConfirm: () => resetStars(child.id),
-                  })
-                }
-                onDelete={() =>
-                  setDialog({
-                    dialogId: 'deleteChild',
-                    onConfirm: () => writeAndClose(() => deleteChild(child.id)),
-                  })
-                }
+                onResetStars={() => confirmResetStars(child)}
+                onDelete={() => confirmDeleteChild(child)}
               />
             )}
           </>

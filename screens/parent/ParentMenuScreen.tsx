@@ -28,7 +28,9 @@ export function ParentMenuScreen({
   const draftRef = useChildDraftRef();
   const [initialChildCount] = useState(children.length);
   const hasChildren = children.length > 0;
+  // On a phone, the tip would push the actions out of view.
   const isTipVisible =
+    isTablet &&
     hasChildren &&
     children.length <= MAX_CHILDREN_WITH_TIP &&
     recordings.size === 0;
@@ -71,14 +73,16 @@ export function ParentMenuScreen({
         left={
           <>
             {hasChildren ? childCards : <EmptyChildList />}
-            {isTipVisible && <VoiceTip />}
+            {isTipVisible && (
+              <VoiceTip onPress={() => navigation.navigate('VoiceRecorder')} />
+            )}
           </>
         }
         right={
           <>
             <ActionCard
               label="Add child"
-              description="Name, animal and daily limit"
+              description="Name, animal and limit"
               icon="account-plus"
               tone={TONES.teal}
               onPress={() => navigation.navigate('ChildEditor', {})}
@@ -116,7 +120,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.sm,
-    padding: SPACING.sm,
   },
   privacyText: {flexShrink: 1},
 });

@@ -7,11 +7,54 @@ import {
   getNameInput,
   passGate,
   selectRadio,
+  submitRightAnswer,
   typeName,
 } from '../../../test/parentActions';
 import {renderApp} from '../../../test/renderApp';
 
 let database;
+
+describe('"Add a child" on the empty picker', () => {
+  async function openEditor() {
+    await pressButton('Add a child');
+    await submitRightAnswer();
+  }
+
+  beforeEach(async () => {
+    await renderApp();
+    await openEditor();
+  });
+
+  test('opens the editor after the gate', () => {
+    expect(getNameInput()).toBeOnTheScreen();
+  });
+
+  test('Back leads to the menu', async () => {
+    await pressButton('Back');
+
+    expect(screen.getByText('No children yet')).toBeOnTheScreen();
+  });
+
+  test('Save leads to the menu', async () => {
+    await typeName('Aisha');
+    await pressButton('Save');
+
+    expect(
+      screen.getByRole('button', {name: 'Start playing'}),
+    ).toBeOnTheScreen();
+  });
+
+  test('restores a draft in one editor after the background', async () => {
+    await typeName('Aisha');
+    await setAppState('background');
+    await setAppState('active');
+
+    await openEditor();
+    await pressButton('Save');
+
+    expect(screen.getByRole('button', {name: 'Edit Aisha'})).toBeOnTheScreen();
+  });
+});
 
 describe('adding a child', () => {
   beforeEach(async () => {
@@ -214,6 +257,12 @@ describe('editing a child', () => {
     expect(database.query('SELECT seen FROM letter_progress')).toEqual([
       {seen: 1},
     ]);
+  });
+
+  test('"Delete child" names the child', async () => {
+    await pressButton('Delete child');
+
+    expect(screen.getByText('Delete Aisha?')).toBeOnTheScreen();
   });
 
   test('"Delete child" does not ask about unsaved changes', async () => {

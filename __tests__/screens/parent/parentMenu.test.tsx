@@ -2,52 +2,74 @@ import {screen, within} from '@testing-library/react-native';
 import {getLocalDate} from '../../../domain/dates';
 import {saveRecording} from '../../../storage/recordingRepository';
 import {saveUsage} from '../../../storage/usageRepository';
+import {pressButton} from '../../../test/device';
 import {passGate} from '../../../test/parentActions';
 import {renderApp} from '../../../test/renderApp';
 import {RECORDING} from '../../../test/storageFixtures';
 
-beforeEach(async () => {
-  await renderApp({
-    children: [
-      {name: 'Aisha', stars: 42, dailyLimitMin: 20},
-      {name: 'Zaan', stars: 5},
-    ],
-    async prepare({database}) {
-      const date = getLocalDate();
-      await saveUsage(database, {
-        childId: 'child-1',
-        date,
-        usedSec: 750,
-        bonusMin: 10,
-      });
-      await saveUsage(database, {
-        childId: 'child-2',
-        date,
-        usedSec: 60,
-        bonusMin: 0,
-      });
-      await saveRecording(database, RECORDING);
-      await saveRecording(database, {...RECORDING, contentId: 'word-fish'});
-    },
+describe('with two children who have played', () => {
+  beforeEach(async () => {
+    await renderApp({
+      children: [
+        {name: 'Aisha', stars: 42, dailyLimitMin: 20},
+        {name: 'Zaan', stars: 5},
+      ],
+      async prepare({database}) {
+        const date = getLocalDate();
+        await saveUsage(database, {
+          childId: 'child-1',
+          date,
+          usedSec: 750,
+          bonusMin: 10,
+        });
+        await saveUsage(database, {
+          childId: 'child-2',
+          date,
+          usedSec: 60,
+          bonusMin: 0,
+        });
+        await saveRecording(database, RECORDING);
+        await saveRecording(database, {...RECORDING, contentId: 'word-fish'});
+      },
+    });
+    await passGate();
   });
+
+  test.each([
+    {
+      index: 0,
+      name: 'Aisha',
+      stars: '42 stars',
+      usage: '12 of 30 minutes today',
+    },
+    {
+      index: 1,
+      name: 'Zaan',
+      stars: '5 stars',
+      usage: '1 minute today, no limit',
+    },
+  ])('lists $name with $stars and "$usage"', ({index, name, stars, usage}) => {
+    const card = within(screen.getAllByTestId('child-card')[index]);
+
+    expect(card.getByText(name)).toBeOnTheScreen();
+    expect(card.getByLabelText(stars)).toBeOnTheScreen();
+    expect(card.getByText(usage)).toBeOnTheScreen();
+  });
+
+  test.each([
+    'Children: 2',
+    'Played today: 13 min',
+    'Letters in your voice: 1 of 24',
+  ])('shows the figure "%s"', label => {
+    expect(screen.getByLabelText(label)).toBeOnTheScreen();
+  });
+});
+
+test('the voice tip opens the recorder', async () => {
+  await renderApp({children: [{name: 'Aisha'}]});
   await passGate();
-});
 
-test.each([
-  {index: 0, name: 'Aisha', stars: '42 stars', usage: '12 of 30 minutes today'},
-  {index: 1, name: 'Zaan', stars: '5 stars', usage: '1 minute today, no limit'},
-])('lists $name with $stars and "$usage"', ({index, name, stars, usage}) => {
-  const card = within(screen.getAllByTestId('child-card')[index]);
+  await pressButton('Be the voice of the games');
 
-  expect(card.getByText(name)).toBeOnTheScreen();
-  expect(card.getByLabelText(stars)).toBeOnTheScreen();
-  expect(card.getByText(usage)).toBeOnTheScreen();
-});
-
-test.each([
-  'Children: 2',
-  'Played today: 13 min',
-  'Letters in your voice: 1 of 24',
-])('shows the figure "%s"', label => {
-  expect(screen.getByLabelText(label)).toBeOnTheScreen();
+  expect(screen.getByRole('button', {name: 'Record'})).toBeOnTheScreen();
 });

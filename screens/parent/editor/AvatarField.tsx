@@ -7,13 +7,20 @@ import {CheckBadge} from '../../../components/CheckBadge';
 import {useScreenMetrics} from '../../../components/hooks/useScreenMetrics';
 import {Panel} from '../../../components/Panel';
 import {TapTarget} from '../../../components/TapTarget';
-import {COLORS, RADII, SPACING, TONES} from '../../../config/theme';
+import {
+  COLORS,
+  PRESSED_SCALE,
+  RADII,
+  SPACING,
+  TONES,
+} from '../../../config/theme';
 import {AVATAR_IDS} from '../../../content/avatars';
 import type {ChildProfile} from '../../../domain/types';
 
-const AVATARS_PER_ROW = 4;
-/** The part of a page column's width that one row of avatars fills. */
-const ROW_FILL_RATIO = 0.68;
+/** The avatar's size as a fraction of the screen's shorter side. */
+const TABLET_SIZE_RATIO = 0.1;
+/** The avatar's size as a fraction of a page column's width. */
+const PHONE_SIZE_RATIO = 0.17;
 
 export function AvatarField({
   control,
@@ -21,10 +28,15 @@ export function AvatarField({
   control: Control<ChildProfile>;
 }): ReactElement {
   const {field} = useController({control, name: 'avatarId'});
-  const {width, insets, isTablet, isLandscape} = useScreenMetrics();
+  const {width, height, insets, isTablet, isLandscape} = useScreenMetrics();
   const columnWidth =
     (width - insets.left - insets.right) / (isLandscape ? 2 : 1);
-  const size = Math.floor((columnWidth * ROW_FILL_RATIO) / AVATARS_PER_ROW);
+  const size = Math.floor(
+    isTablet
+      ? Math.min(width, height) * TABLET_SIZE_RATIO
+      : columnWidth * PHONE_SIZE_RATIO,
+  );
+  const avatarsPerRow = isTablet && !isLandscape ? 6 : 4;
 
   function renderOption(avatarId: number): ReactElement {
     const isSelected = avatarId === field.value;
@@ -53,7 +65,7 @@ export function AvatarField({
   return (
     <Panel title="Animal" style={styles.panel}>
       <View role="radiogroup" aria-label="Animal" style={styles.grid}>
-        {chunk(AVATAR_IDS, AVATARS_PER_ROW).map(avatarIds => (
+        {chunk(AVATAR_IDS, avatarsPerRow).map(avatarIds => (
           <View key={avatarIds[0]} style={styles.row}>
             {avatarIds.map(renderOption)}
           </View>
@@ -74,5 +86,5 @@ const styles = StyleSheet.create({
     borderColor: COLORS.card,
   },
   selectedRing: {borderColor: TONES.green.edge},
-  pressed: {transform: [{scale: 0.93}]},
+  pressed: {transform: [{scale: PRESSED_SCALE}]},
 });

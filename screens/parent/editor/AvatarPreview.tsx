@@ -9,24 +9,21 @@ import {RADII, SPACING, TONES} from '../../../config/theme';
 import {getAvatarWord} from '../../../content/avatars';
 import type {ChildProfile} from '../../../domain/types';
 
+const AVATAR_SIZE = 190;
 const LABEL_WIDTH = 180;
-
-interface AvatarPreviewProps {
-  control: Control<ChildProfile>;
-  size: number;
-}
 
 /** The selected animal with its Dhivehi name. */
 export function AvatarPreview({
   control,
-  size,
-}: AvatarPreviewProps): ReactElement {
+}: {
+  control: Control<ChildProfile>;
+}): ReactElement {
   const avatarId = useWatch({control, name: 'avatarId'});
   const {thaana, english} = getAvatarWord(avatarId);
   return (
     <View style={styles.preview}>
       <PopIn key={avatarId}>
-        <Avatar avatarId={avatarId} size={size} hasRing />
+        <Avatar avatarId={avatarId} size={AVATAR_SIZE} hasRing />
       </PopIn>
       <View style={{width: LABEL_WIDTH}}>
         <ThaanaText size={48} maxWidth={LABEL_WIDTH}>

@@ -17,7 +17,7 @@ export function ChildDataPanel({
   onDelete,
 }: ChildDataPanelProps): ReactElement {
   return (
-    <Panel title="Stars and data">
+    <Panel title="Stars and data" style={styles.panel}>
       <StarCount count={starCount} size={22} />
       <View style={styles.buttons}>
         <Button
@@ -40,6 +40,7 @@ export function ChildDataPanel({
 }
 
 const styles = StyleSheet.create({
+  panel: {flexGrow: 1, justifyContent: 'space-between'},
   buttons: {flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md},
-  button: {flexGrow: 1, maxWidth: '100%'},
+  button: {flexGrow: 1, width: 190},
 });

@@ -2,8 +2,9 @@ import type {ReactElement} from 'react';
 import {useController, type Control} from 'react-hook-form';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../../components/AppText';
-import {useAnnouncement} from '../../../components/hooks/useAnnouncement';
 import {CardButton} from '../../../components/CardButton';
+import {useAnnouncement} from '../../../components/hooks/useAnnouncement';
+import {useScreenMetrics} from '../../../components/hooks/useScreenMetrics';
 import {Panel} from '../../../components/Panel';
 import {RoundButton} from '../../../components/RoundButton';
 import {COLORS, RADII, SPACING, TONES} from '../../../config/theme';
@@ -23,11 +24,12 @@ export function DailyLimitField({
   control: Control<ChildProfile>;
 }): ReactElement {
   const {field} = useController({control, name: 'dailyLimitMin'});
+  const {isTablet} = useScreenMetrics();
   const limitMin = field.value;
   const limitText = limitMin === null ? 'No limit' : `${limitMin} minutes`;
   useAnnouncement(limitText);
   return (
-    <Panel title="Daily limit">
+    <Panel title="Daily limit" style={isTablet && styles.tabletPanel}>
       <View style={styles.stepper}>
         <RoundButton
           label={`${DAILY_LIMIT_STEP_MIN} minutes less`}
@@ -85,6 +87,7 @@ export function DailyLimitField({
 }
 
 const styles = StyleSheet.create({
+  tabletPanel: {flexGrow: 1, justifyContent: 'space-between'},
   stepper: {flexDirection: 'row', alignItems: 'center'},
   value: {flex: 1},
   presets: {flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm},

@@ -6,6 +6,9 @@ import {useScreenMetrics} from '../../../components/hooks/useScreenMetrics';
 import {RADII, TONES} from '../../../config/theme';
 import {MAX_WRONG_ANSWERS} from '../../../domain/gate';
 
+/** Keeps the whole keypad in view on a small phone. */
+const MAX_FONT_SCALE = 1.3;
+
 interface GatePromptProps {
   questionText: string;
   input: string;
@@ -31,7 +34,11 @@ export function GatePrompt({
   useAnnouncement(`${statusMessage} ${questionText}`);
   return (
     <>
-      <AppText variant="title" size={isTablet ? 38 : 24} align="center">
+      <AppText
+        variant="title"
+        size={isTablet ? 38 : 24}
+        align="center"
+        maxFontSizeMultiplier={MAX_FONT_SCALE}>
         {questionText}
       </AppText>
       <View
@@ -44,6 +51,7 @@ export function GatePrompt({
         <AppText
           variant="title"
           size={isTablet ? 52 : 34}
+          allowFontScaling={false}
           color={tone.text}
           align="center">
           {input || '?'}
@@ -52,6 +60,7 @@ export function GatePrompt({
       <AppText
         variant="label"
         size={isTablet ? 19 : 16}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         color={tone.text}
         align="center">
         {statusMessage}

@@ -61,7 +61,7 @@ export function NumberPad({
         {renderDigitKey('0')}
         <CardButton
           label="Enter"
-          tone={TONES.teal}
+          tone={TONES.pink}
           isDisabled={isDisabled}
           onPress={onSubmit}
           style={styles.key}>

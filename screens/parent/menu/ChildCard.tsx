@@ -1,18 +1,14 @@
 import type {ReactElement} from 'react';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {Avatar} from '../../../components/Avatar';
+import {CardButton} from '../../../components/CardButton';
 import {ChildName} from '../../../components/ChildName';
 import {useScreenMetrics} from '../../../components/hooks/useScreenMetrics';
-import {Panel} from '../../../components/Panel';
-import {RoundButton} from '../../../components/RoundButton';
+import {Icon} from '../../../components/Icon';
 import {StarCount} from '../../../components/StarCount';
-import {SPACING, TONES} from '../../../config/theme';
+import {COLORS, SPACING, TONES} from '../../../config/theme';
 import type {Child} from '../../../domain/types';
 import {UsageSummary} from '../UsageSummary';
-
-const BUTTON_TONE = {...TONES.white, base: TONES.white.tint};
-// The buttons wrap to their own line when the usage text would be narrower.
-const MIN_USAGE_WIDTH = 60;
 
 interface ChildCardProps {
   child: Child;
@@ -20,68 +16,56 @@ interface ChildCardProps {
   onEdit: () => void;
 }
 
+/** Two buttons side by side: the summary opens the report, the pencil the editor. */
 export function ChildCard({
   child,
   onOpenReport,
   onEdit,
 }: ChildCardProps): ReactElement {
-  const {isTablet} = useScreenMetrics();
-  const {fontScale} = useWindowDimensions();
-  const buttonSize = isTablet ? 56 : 44;
-  const buttons = (
-    <>
-      <RoundButton
-        label={`Progress report for ${child.name}`}
-        icon="chart-bar"
-        size={buttonSize}
-        tone={BUTTON_TONE}
-        onPress={onOpenReport}
-      />
-      <RoundButton
-        label={`Edit ${child.name}`}
-        icon="pencil"
-        size={buttonSize}
-        tone={BUTTON_TONE}
-        onPress={onEdit}
-      />
-    </>
-  );
-
-  // On a phone the buttons sit below the name, which then has the full width.
+  const {isTablet, gap, targetSize} = useScreenMetrics();
+  const iconSize = isTablet ? 30 : 22;
   return (
-    <Panel
-      testID="child-card"
-      style={[styles.row, isTablet ? styles.tabletCard : styles.phoneCard]}>
-      <Avatar avatarId={child.avatarId} size={isTablet ? 80 : 56} />
-      <View style={styles.column}>
-        <View style={styles.row}>
-          <View style={styles.column}>
-            <ChildName name={child.name} size={isTablet ? 24 : 19} />
+    <View testID="child-card" style={styles.row}>
+      <CardButton
+        label={`Progress report for ${child.name}`}
+        onPress={onOpenReport}
+        style={styles.summary}
+        faceStyle={[styles.face, {gap, padding: gap}]}>
+        <Avatar avatarId={child.avatarId} size={isTablet ? 76 : 48} />
+        <View style={styles.details}>
+          <View style={styles.nameRow}>
+            <ChildName
+              name={child.name}
+              size={isTablet ? 24 : 19}
+              style={styles.name}
+            />
+            <StarCount count={child.stars} size={isTablet ? 19 : 16} />
           </View>
-          <StarCount count={child.stars} size={isTablet ? 19 : 16} />
+          <UsageSummary child={child} />
         </View>
-        <View style={styles.usageRow}>
-          <View
-            style={[styles.column, {minWidth: MIN_USAGE_WIDTH * fontScale}]}>
-            <UsageSummary child={child} />
-          </View>
-          {!isTablet && <View style={styles.row}>{buttons}</View>}
-        </View>
-      </View>
-      {isTablet && buttons}
-    </Panel>
+        <Icon name="chart-bar" size={iconSize} color={TONES.pink.text} />
+      </CardButton>
+      <CardButton
+        label={`Edit ${child.name}`}
+        onPress={onEdit}
+        style={{width: targetSize}}
+        faceStyle={styles.face}>
+        <Icon name="pencil" size={iconSize} color={TONES.pink.text} />
+      </CardButton>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  phoneCard: {padding: SPACING.md},
-  tabletCard: {gap: SPACING.lg, minHeight: 124},
-  row: {flexDirection: 'row', alignItems: 'center', gap: SPACING.sm},
-  column: {flex: 1, gap: SPACING.xs},
-  usageRow: {
+  row: {flexDirection: 'row', gap: SPACING.sm},
+  summary: {flex: 1},
+  face: {flexDirection: 'row', borderWidth: 1.5, borderColor: COLORS.border},
+  details: {flex: 1, gap: SPACING.xs},
+  nameRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    gap: SPACING.sm,
+    columnGap: SPACING.sm,
   },
+  name: {flexGrow: 1, flexShrink: 1},
 });

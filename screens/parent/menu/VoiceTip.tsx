@@ -1,35 +1,43 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../../components/AppText';
-import {useScreenMetrics} from '../../../components/hooks/useScreenMetrics';
+import {CardButton} from '../../../components/CardButton';
+import {Icon} from '../../../components/Icon';
 import {Picture} from '../../../components/Picture';
-import {RADII, TONES} from '../../../config/theme';
+import {SPACING, TONES} from '../../../config/theme';
 
-export function VoiceTip(): ReactElement {
-  const {isTablet, gap} = useScreenMetrics();
+const TITLE = 'Be the voice of the games';
+
+export function VoiceTip({onPress}: {onPress: () => void}): ReactElement {
   return (
-    <View style={[styles.tip, {gap, padding: gap}]}>
-      <Picture imageId="word-dolphin" size={isTablet ? 84 : 52} />
+    <CardButton
+      label={TITLE}
+      tone={TONES.sand}
+      onPress={onPress}
+      style={styles.tip}
+      faceStyle={styles.face}>
+      <Picture imageId="word-dolphin" size={84} />
       <View style={styles.text}>
-        <AppText variant="heading" size={isTablet ? 24 : 18}>
-          Be the voice of the games
+        <AppText variant="heading" size={24}>
+          {TITLE}
         </AppText>
-        <AppText variant={isTablet ? 'body' : 'caption'}>
+        <AppText>
           The built-in voice is computer-made. Recording the 24 letters takes
           about three minutes.
         </AppText>
       </View>
-    </View>
+      <Icon name="chevron-right" size={28} />
+    </CardButton>
   );
 }
 
 const styles = StyleSheet.create({
-  tip: {
-    flexGrow: 1,
+  tip: {flexGrow: 1},
+  face: {
     flexDirection: 'row',
-    alignItems: 'center',
-    borderRadius: RADII.md,
-    backgroundColor: TONES.orange.tint,
+    gap: SPACING.lg,
+    paddingHorizontal: SPACING.xl,
+    paddingVertical: SPACING.md,
   },
   text: {flex: 1},
 });
