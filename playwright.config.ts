@@ -8,6 +8,7 @@ export default defineConfig({
   projects: [
     {name: 'tests', testIgnore: 'screenshots.spec.ts'},
     {name: 'screenshots', testMatch: 'screenshots.spec.ts'},
+    {name: 'benchmark', testMatch: '*.bench.ts', workers: 1},
   ],
   outputDir: 'output/playwright',
   fullyParallel: true,
