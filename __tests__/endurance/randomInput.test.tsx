@@ -7,7 +7,7 @@ import {runRandomInput} from '../../test/endurance/runRandomInput';
 import {writeCoverageReport} from '../../test/endurance/writeCoverageReport';
 
 const seed = process.env.ENDURANCE_SEED ?? '1';
-const actionCount = Number(process.env.ENDURANCE_ACTION_COUNT ?? 132);
+const actionCount = Number(process.env.ENDURANCE_ACTION_COUNT ?? 140);
 const TIMEOUT_MS = 120_000 + actionCount * 1000;
 
 test(

@@ -153,7 +153,7 @@ const WRITES = [
   {
     write: 'a deleted recording',
     injectFailure: createStatementFailure('DELETE ON recording'),
-    path: ['Grown-ups', 'Voice recordings', 'Haa, custom'],
+    path: ['Grown-ups', 'Voice recordings', 'Haa, custom', 'Delete'],
     perform: () => pressButton('Delete'),
     expected: {labels: expect.arrayContaining(['Haa, custom'])},
   },

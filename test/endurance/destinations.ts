@@ -20,6 +20,12 @@ function waitSeconds(session, durationSec) {
   );
 }
 
+async function pressInTurn(session, labels) {
+  for (const label of labels) {
+    await session.press(label);
+  }
+}
+
 async function passGate(session) {
   await session.press('Grown-ups');
   if (!session.hasControl('Enter')) {
@@ -59,9 +65,7 @@ async function openParentScreen(session, ...labels) {
     // An unsaved draft opens the editor.
     await returnTo(session, 'Grown-ups');
   }
-  for (const label of labels) {
-    await session.press(label);
-  }
+  await pressInTurn(session, labels);
 }
 
 /** Adds a child with a 5-minute limit, and returns the child's unique name. */
@@ -126,14 +130,14 @@ async function openReport(session) {
   await openParentScreen(session, `Progress report for ${name}`);
 }
 
-async function openRecorderWithDraft(session) {
+async function openRecorderWithDraft(session, ...labels) {
   await openParentScreen(session, 'Voice recordings');
   await session.sendInput('resize to a phone', () => resizeWindow(PHONE_SIZE));
   await session.press(/, (default|custom)$/);
   await session.wait(400);
   await session.press('Record');
   await session.wait(400);
-  await session.press('Stop');
+  await pressInTurn(session, ['Stop', ...labels]);
 }
 
 /** One function for each state from which a series of random actions starts. */
@@ -147,7 +151,8 @@ export const DESTINATIONS = [
   session => openEditor(session, 'Reset stars'),
   session => openEditor(session, 'Delete child'),
   session => openParentScreen(session, 'Add child', '5 minutes more', 'Back'),
-  openRecorderWithDraft,
+  session => openRecorderWithDraft(session, 'Close'),
+  session => openRecorderWithDraft(session, 'Keep', 'Delete'),
   session => openParentScreen(session, 'Settings', 'About'),
   openAddTime,
   session => openParentScreen(session, 'Settings', 'Delete all data'),

@@ -20,10 +20,12 @@ export const PARENT_SCREEN_NAMES = [
   'Edit child',
   'Leave without saving?',
   'Reset stars?',
-  'Delete this child?',
+  'Delete <name>?',
   'Progress report',
   'Voice recordings',
   'Recorder',
+  'Discard this recording?',
+  'Delete this recording?',
   'Settings',
   'Delete all data?',
   'About',
@@ -69,10 +71,16 @@ function findByRole(nodes, role) {
   return nodes.find(node => node.props.role === role);
 }
 
+function getDialogName(title) {
+  return PARENT_SCREEN_NAMES.includes(title)
+    ? title
+    : title.replace(/^Delete .+\?$/, 'Delete <name>?');
+}
+
 function getScreenName(nodes, texts) {
   const dialog = findByRole(nodes, 'dialog');
   if (dialog) {
-    return getLabel(dialog);
+    return getDialogName(getLabel(dialog));
   }
   if (nodes.some(node => node.props.testID === 'board')) {
     return 'Game';

@@ -35,6 +35,11 @@ function formatLastInputs({inputLog}) {
  * Each series of actions starts at the next destination.
  */
 export async function runRandomInput({seed, actionCount}) {
+  if (!(actionCount >= DESTINATIONS.length)) {
+    throw new Error(
+      `actionCount must be at least ${DESTINATIONS.length}, received ${actionCount}`,
+    );
+  }
   seedrandom(seed, {global: true});
   reduceFrameRate();
   // React captures a stack for each element, and Jest's limit is 100 frames.
