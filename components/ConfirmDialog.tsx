@@ -1,6 +1,7 @@
-import {useEffect, type ReactElement} from 'react';
-import {Keyboard, ScrollView, StyleSheet, View} from 'react-native';
-import {COLORS, RADII, SPACING, TONES} from '../config/theme';
+import {useEffect, type ReactElement, type ReactNode} from 'react';
+import {Keyboard, ScrollView, StyleSheet, Text, View} from 'react-native';
+import {COLORS, FONTS, RADII, SPACING, TONES} from '../config/theme';
+import {containsThaana} from '../content/orthography';
 import {AppText} from './AppText';
 import {Button} from './Button';
 import {useBackHandler} from './hooks/useBackHandler';
@@ -16,6 +17,19 @@ interface ConfirmDialogProps {
   cancelLabel?: string;
   onConfirm: () => void;
   onCancel: () => void;
+}
+
+/** The heading font has no Thaana, which a child's name in the title can contain. */
+function renderTitle(title: string): ReactNode {
+  return title.split(/([ ?])/).map((part, index) =>
+    containsThaana(part) ? (
+      <Text key={index} style={styles.thaana}>
+        {part}
+      </Text>
+    ) : (
+      part
+    ),
+  );
 }
 
 /** Asks before a destructive action. Pass it as the overlay of a ParentPage. */
@@ -41,7 +55,7 @@ export function ConfirmDialog({
           color={TONES.coral.text}
         />
         <AppText role="heading" variant="title" size={24} align="center">
-          {title}
+          {renderTitle(title)}
         </AppText>
         <AppText align="center">{message}</AppText>
         <View style={styles.buttons}>
@@ -72,6 +86,7 @@ const styles = StyleSheet.create({
     backgroundColor: COLORS.card,
   },
   content: {alignItems: 'center', gap: SPACING.md, padding: SPACING.xl},
+  thaana: {fontFamily: FONTS.thaana},
   buttons: {
     alignSelf: 'stretch',
     flexDirection: 'row',
