@@ -78,12 +78,23 @@ export function layoutMatchUpBoard(
   return {pairs, knobSize, bounds: {x: 0, y: 0, ...boardSize}};
 }
 
-/** Returns the pair whose picture or word is at point, or undefined for empty space. */
-export function findPairAt(
+export interface MatchUpEndpoint {
+  pair: MatchUpPair;
+  slotName: 'pictureSlot' | 'wordSlot';
+}
+
+/** Returns the picture or word at point, or undefined for empty space. */
+export function findEndpointAt(
   pairs: readonly MatchUpPair[],
-  slotName: 'pictureSlot' | 'wordSlot',
   point: Point,
-): MatchUpPair | undefined {
+): MatchUpEndpoint | undefined {
   'worklet';
-  return pairs.find(pair => containsPoint(pair[slotName].touchArea, point));
+  for (const pair of pairs) {
+    for (const slotName of ['pictureSlot', 'wordSlot'] as const) {
+      if (containsPoint(pair[slotName].touchArea, point)) {
+        return {pair, slotName};
+      }
+    }
+  }
+  return undefined;
 }

@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import {getWordsInCategory, PICTURE_CONFLICTS} from '../../../content/words';
 import {generateMatchUpRound} from '../../../domain/games/matchUp';
 import {
-  findPairAt,
+  findEndpointAt,
   layoutMatchUpBoard,
 } from '../../../domain/games/matchUpLayout';
 import {getCenter} from '../../../domain/geometry';
@@ -131,10 +131,13 @@ describe.each([
     const pairs = layoutPairs();
 
     for (const pair of pairs) {
-      expect(findPairAt(pairs, 'wordSlot', getCenter(pair.wordSlot.card))).toBe(
-        pair,
+      const expectedEndpoint = {pair, slotName: 'wordSlot'};
+      expect(findEndpointAt(pairs, getCenter(pair.wordSlot.card))).toEqual(
+        expectedEndpoint,
       );
-      expect(findPairAt(pairs, 'wordSlot', pair.wordSlot.knob)).toBe(pair);
+      expect(findEndpointAt(pairs, pair.wordSlot.knob)).toEqual(
+        expectedEndpoint,
+      );
     }
   });
 
@@ -146,6 +149,6 @@ describe.each([
       y: wordSlot.knob.y,
     };
 
-    expect(findPairAt(pairs, 'wordSlot', point)).toBeUndefined();
+    expect(findEndpointAt(pairs, point)).toBeUndefined();
   });
 });

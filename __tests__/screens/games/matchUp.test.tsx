@@ -4,12 +4,7 @@ import {
   playToReward,
   renderGame,
 } from '../../../test/childActions';
-import {
-  advanceTime,
-  PHONE_SIZE,
-  pressButton,
-  resizeWindow,
-} from '../../../test/device';
+import {advanceTime, PHONE_SIZE, resizeWindow} from '../../../test/device';
 import {
   getPicturedWord,
   parsePathData,
@@ -53,6 +48,14 @@ test('leaves a line from a picture to its word', async () => {
   expect(screen.getAllByTestId('tied-rope')).toHaveLength(1);
 });
 
+test('accepts a line from a word to its picture', async () => {
+  await renderGame('match-up');
+
+  await dragAlong(driver.getCorrectPath().reverse());
+
+  expect(screen.getAllByTestId('tied-rope')).toHaveLength(1);
+});
+
 test('speaks a matched word after "wow"', async () => {
   const {audio} = await renderGame('match-up');
 
@@ -89,7 +92,7 @@ describe.each([
 });
 
 test.each([
-  ['word', () => pressButton(getFirstWord().thaana)],
+  ['word', () => dragAlong(driver.getCorrectPath().slice(-1))],
   ['picture', () => dragAlong(driver.getCorrectPath().slice(0, 1))],
 ])('speaks a tapped %s without answering', async (_, tapCard) => {
   const {audio} = await renderGame('match-up');

@@ -1,7 +1,6 @@
 import {memo, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Card} from '../../../components/Card';
-import {CardButton} from '../../../components/CardButton';
 import {CheckBadge} from '../../../components/CheckBadge';
 import {getRectStyle} from '../../../components/getRectStyle';
 import {Icon} from '../../../components/Icon';
@@ -18,7 +17,6 @@ import {
   type Tone,
 } from '../../../config/theme';
 import type {Word} from '../../../content/words';
-import {useSound} from '../../../contexts/SoundContext';
 import type {MatchUpSlot} from '../../../domain/games/matchUpLayout';
 import {getSquareAround} from '../../../domain/games/playAreaLayout';
 import {AnswerMotion} from '../drag/AnswerMotion';
@@ -94,19 +92,19 @@ function WordCardView({
   isMatched,
   missCount,
 }: MatchCardProps & {missCount: number}): ReactElement {
-  const sound = useSound();
   const {width, height} = slot.card;
   return (
     <AnswerMotion rect={slot.card} isSolved={isMatched} missCount={missCount}>
-      <CardButton
+      <Card
+        accessible
+        role="img"
         testID="match-word"
-        label={word.thaana}
-        isSelected={isMatched}
+        aria-label={word.thaana}
+        aria-selected={isMatched}
         tone={getCardTone(tone, isMatched)}
-        onPress={() => sound.speak([word.contentId])}
         style={styles.card}>
         <ThaanaText
-          size={Math.min((height - EDGE_HEIGHT) * 0.6, width * 0.32)}
+          size={Math.min((height - EDGE_HEIGHT) * 0.6, width * 0.4)}
           maxWidth={width - knobSize * 1.4}>
           {word.thaana}
         </ThaanaText>
@@ -117,7 +115,7 @@ function WordCardView({
             color={isMatched ? tone.text : TONES.blue.edge}
           />
         </View>
-      </CardButton>
+      </Card>
       <Knob
         slot={slot}
         size={knobSize}

@@ -7,7 +7,7 @@ import type {Word} from '../../../content/words';
 import {useSound} from '../../../contexts/SoundContext';
 import type {MatchUpItem} from '../../../domain/games/matchUp';
 import {
-  findPairAt,
+  findEndpointAt,
   layoutMatchUpBoard,
 } from '../../../domain/games/matchUpLayout';
 import {getCenter, type Point} from '../../../domain/geometry';
@@ -60,10 +60,19 @@ export function MatchUpBoard({
     }
   }
 
+  function rejectLine(picturedWord: Word, writtenWord: Word): void {
+    onAnswer({
+      contentId: picturedWord.contentId,
+      isCorrect: false,
+      choiceId: `${picturedWord.id}/${writtenWord.id}`,
+    });
+    setMissedWords(words => [...words, writtenWord]);
+  }
+
   function handleDragStart(origin: Point): void {
-    const pair = findPairAt(pairs, 'pictureSlot', origin);
-    if (pair) {
-      sound.speak([pair.word.contentId]);
+    const source = findEndpointAt(pairs, origin);
+    if (source) {
+      sound.speak([source.pair.word.contentId]);
     }
   }
 
@@ -71,31 +80,26 @@ export function MatchUpBoard({
     const unmatchedPairs = pairs.filter(
       pair => !getMatchedWords().includes(pair.word),
     );
-    const source = findPairAt(unmatchedPairs, 'pictureSlot', path[0]);
-    const target = findPairAt(
-      unmatchedPairs,
-      'wordSlot',
-      path[path.length - 1],
-    );
-    if (!source || !target) {
+    const source = findEndpointAt(unmatchedPairs, path[0]);
+    const target = findEndpointAt(unmatchedPairs, path[path.length - 1]);
+    if (!source || !target || source.slotName === target.slotName) {
       return;
     }
-    if (source === target) {
-      matchWord(source.word);
-      return;
+    const sourceWord = source.pair.word;
+    const targetWord = target.pair.word;
+    if (sourceWord === targetWord) {
+      matchWord(sourceWord);
+    } else if (source.slotName === 'pictureSlot') {
+      rejectLine(sourceWord, targetWord);
+    } else {
+      rejectLine(targetWord, sourceWord);
     }
-    onAnswer({
-      contentId: source.word.contentId,
-      isCorrect: false,
-      choiceId: `${source.word.id}/${target.word.id}`,
-    });
-    setMissedWords(words => [...words, target.word]);
   }
 
   const isStartPoint = useCallback(
     (point: Point) => {
       'worklet';
-      return findPairAt(openPairs, 'pictureSlot', point) !== undefined;
+      return findEndpointAt(openPairs, point) !== undefined;
     },
     [openPairs],
   );
@@ -133,18 +137,18 @@ export function MatchUpBoard({
             isMatched={matchedWords.includes(word)}
           />
         ))}
+        {sortBy(pairs, [pair => pair.wordSlot.card.y]).map(pair => (
+          <WordCard
+            key={pair.word.id}
+            word={pair.word}
+            slot={pair.wordSlot}
+            knobSize={knobSize}
+            tone={PAIR_TONES[pairs.indexOf(pair)]}
+            isMatched={matchedWords.includes(pair.word)}
+            missCount={missedWords.filter(word => word === pair.word).length}
+          />
+        ))}
       </DragSurface>
-      {sortBy(pairs, [pair => pair.wordSlot.card.y]).map(pair => (
-        <WordCard
-          key={pair.word.id}
-          word={pair.word}
-          slot={pair.wordSlot}
-          knobSize={knobSize}
-          tone={PAIR_TONES[pairs.indexOf(pair)]}
-          isMatched={matchedWords.includes(pair.word)}
-          missCount={missedWords.filter(word => word === pair.word).length}
-        />
-      ))}
       <DraggedRope drag={drag} layout={layout} openPairs={openPairs} />
       {isHintVisible && nextPair && (
         <HintHand

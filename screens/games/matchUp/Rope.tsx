@@ -3,7 +3,7 @@ import {useAnimatedProps, useDerivedValue} from 'react-native-reanimated';
 import {G, Path, type PathProps} from 'react-native-svg';
 import {COLORS, TONES, type Tone} from '../../../config/theme';
 import {
-  findPairAt,
+  findEndpointAt,
   type MatchUpLayout,
   type MatchUpPair,
 } from '../../../domain/games/matchUpLayout';
@@ -75,7 +75,7 @@ interface DraggedRopeProps {
   openPairs: readonly MatchUpPair[];
 }
 
-/** The rope from the touched picture to the finger. */
+/** The rope from the touched card to the finger. */
 export function DraggedRope({
   drag,
   layout: {bounds, knobSize},
@@ -84,10 +84,12 @@ export function DraggedRope({
   const {path} = drag;
   const rope = useDerivedValue(() => {
     const points = path.get();
-    const pair =
-      points.length > 0 && findPairAt(openPairs, 'pictureSlot', points[0]);
-    return pair
-      ? {start: pair.pictureSlot.knob, end: points[points.length - 1]}
+    const source = points.length > 0 && findEndpointAt(openPairs, points[0]);
+    return source
+      ? {
+          start: source.pair[source.slotName].knob,
+          end: points[points.length - 1],
+        }
       : null;
   });
   const ropeProps = useAnimatedProps(() => {
