@@ -11,8 +11,8 @@ const MAX_CAPTION_SIZE = 21;
 
 interface PhraseLabelProps {
   phraseId: PhraseId;
-  /** Replaces the phrase's English caption. */
-  caption?: string;
+  /** Replaces the phrase's English caption; null omits it. */
+  caption?: string | null;
   /** Font size of the Dhivehi line. */
   size: number;
   maxWidth?: number;
@@ -34,14 +34,20 @@ export function PhraseLabel({
       <ThaanaText size={size} maxWidth={maxWidth} color={color} align={align}>
         {PHRASES[phraseId].thaana}
       </ThaanaText>
-      <AppText
-        variant="label"
-        size={clamp(Math.round(size * 0.5), MIN_CAPTION_SIZE, MAX_CAPTION_SIZE)}
-        color={color}
-        align={align}
-        style={{marginTop: size * -0.22}}>
-        {caption}
-      </AppText>
+      {caption !== null && (
+        <AppText
+          variant="label"
+          size={clamp(
+            Math.round(size * 0.5),
+            MIN_CAPTION_SIZE,
+            MAX_CAPTION_SIZE,
+          )}
+          color={color}
+          align={align}
+          style={{marginTop: size * -0.22}}>
+          {caption}
+        </AppText>
+      )}
     </View>
   );
 }

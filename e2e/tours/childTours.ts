@@ -19,8 +19,11 @@ export const CHILD_TOURS = {
     await addChild(page, 'Aisha');
     await visitState('picker-one-child');
     await tapButtons(page, 'Aisha');
+    await visitState('home-first-visit');
     await tapButtons(page, /^Stickers/);
     await visitState('stickers-empty');
+    await tapButtons(page, 'Back', "Let's count");
+    await visitState('count-first-visit');
   },
 
   async 'three children'(page, visitState) {

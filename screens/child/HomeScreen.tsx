@@ -22,9 +22,6 @@ import {GameGrid} from './home/GameGrid';
 import {MinutesLeft} from './home/MinutesLeft';
 import {PlayButton} from './home/PlayButton';
 
-/** Below this width the header has no room for Play, which moves under the tiles. */
-const MIN_WIDTH_WITH_FULL_HEADER = 540;
-
 export function HomeScreen({
   navigation,
 }: ScreenProps<'Home'>): ReactElement | null {
@@ -50,10 +47,10 @@ export function HomeScreen({
     return null;
   }
 
-  const {width, gap, targetSize} = metrics;
-  const isNarrow = width < MIN_WIDTH_WITH_FULL_HEADER;
+  const {gap, targetSize, isLandscape, isTablet} = metrics;
+  const isNarrow = !isLandscape && !isTablet;
   const contentArea = getAreaBelowHeader(metrics);
-  const [narrowGridArea, playArea] = splitRows(contentArea, 0.885, gap);
+  const [portraitGridArea, playArea] = splitRows(contentArea, 0.885, gap);
 
   return (
     <View style={styles.screen}>
@@ -78,27 +75,29 @@ export function HomeScreen({
           )}
         </CardButton>
         <MinutesLeft height={targetSize * 0.82} />
-        {!isNarrow && (
-          <PlayButton height={targetSize} onPress={startPlaylist} />
+        {isLandscape && (
+          <PlayButton
+            width={targetSize * (isTablet ? 3.4 : 2.6)}
+            height={targetSize}
+            onPress={startPlaylist}
+          />
         )}
       </ChildHeader>
       <GameGrid
-        {...(isNarrow ? narrowGridArea : contentArea)}
+        {...(isLandscape ? contentArea : portraitGridArea)}
         gap={gap * 0.85}
         onOpenGame={openGames}
       />
-      {isNarrow && (
-        <PlayButton
-          height={playArea.height}
-          style={getRectStyle(playArea)}
-          onPress={startPlaylist}
-        />
+      {!isLandscape && (
+        <View style={getRectStyle(playArea)}>
+          <PlayButton {...playArea} onPress={startPlaylist} />
+        </View>
       )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  screen: {flex: 1},
+  screen: {flex: 1, overflow: 'hidden'},
   stickerButton: {flexDirection: 'row'},
 });

@@ -42,6 +42,22 @@ describe('Play', () => {
     return gameId;
   }
 
+  test('is spoken to a child who has opened no game', async () => {
+    const {audio} = await renderHome();
+
+    await advanceTime(1000);
+
+    expect(audio.getPlayedClipIds().at(-1)).toBe('phrase-play');
+  });
+
+  test('has no hand once the child has opened a game', async () => {
+    await renderGame('shapes', {isFirstVisit: true});
+
+    await pressButton('Home');
+
+    expect(screen.queryByTestId('hint-hand')).toBeNull();
+  });
+
   test('leads a new child to meet letters, trace them and use them', async () => {
     const {audio} = await renderHome();
 

@@ -13,6 +13,7 @@ import type {GameId} from '../../../domain/types';
 import {GAME_CATALOG} from '../../games/gameCatalog';
 
 const MIN_WIDTH_WITH_ICON = 170;
+const MIN_HEIGHT_WITH_CAPTION = 110;
 
 interface GameTileProps {
   gameId: GameId;
@@ -30,7 +31,12 @@ export function GameTile({gameId, rect, onPress}: GameTileProps): ReactElement {
     19,
     30,
   );
-  const artHeight = rect.height - EDGE_HEIGHT - frameWidth - labelSize * 2.25;
+  const hasCaption = rect.height >= MIN_HEIGHT_WITH_CAPTION;
+  const artHeight =
+    rect.height -
+    EDGE_HEIGHT -
+    frameWidth -
+    labelSize * (hasCaption ? 2.25 : 1.6);
 
   return (
     <CardButton
@@ -57,6 +63,7 @@ export function GameTile({gameId, rect, onPress}: GameTileProps): ReactElement {
         <View style={styles.label}>
           <PhraseLabel
             phraseId={gameId}
+            caption={hasCaption ? undefined : null}
             size={labelSize}
             maxWidth={rect.width}
             color={COLORS.textOnTone}

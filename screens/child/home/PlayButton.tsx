@@ -1,43 +1,46 @@
 import type {ReactElement} from 'react';
-import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {CardButton} from '../../../components/CardButton';
 import {Icon} from '../../../components/Icon';
 import {PhraseLabel} from '../../../components/PhraseLabel';
 import {COLORS, TONES} from '../../../config/theme';
+import type {Size} from '../../../domain/geometry';
+import {FirstPlayHint} from './FirstPlayHint';
 
-interface PlayButtonProps {
-  height: number;
-  style?: StyleProp<ViewStyle>;
+interface PlayButtonProps extends Size {
   onPress: () => void;
 }
 
 export function PlayButton({
+  width,
   height,
-  style,
   onPress,
 }: PlayButtonProps): ReactElement {
   return (
-    <CardButton
-      label="Play"
-      tone={TONES.yellow}
-      radius={height / 2}
-      edgeHeight={height * 0.08}
-      style={[{height, width: height * 2.6}, style]}
-      faceStyle={styles.face}
-      onPress={onPress}>
-      <Icon
-        name="play"
-        size={Math.round(height * 0.7)}
-        color={COLORS.textOnTone}
-      />
-      <View style={{width: height}}>
-        <PhraseLabel
-          phraseId="play"
-          size={height * 0.41}
+    <View>
+      <CardButton
+        label="Play"
+        tone={TONES.yellow}
+        radius={height / 2}
+        edgeHeight={height * 0.08}
+        style={{width, height}}
+        faceStyle={styles.face}
+        onPress={onPress}>
+        <Icon
+          name="play"
+          size={Math.round(height * 0.7)}
           color={COLORS.textOnTone}
         />
-      </View>
-    </CardButton>
+        <View style={{width: height}}>
+          <PhraseLabel
+            phraseId="play"
+            size={height * 0.41}
+            color={COLORS.textOnTone}
+          />
+        </View>
+      </CardButton>
+      <FirstPlayHint target={{x: width * 0.8, y: height * 0.35}} />
+    </View>
   );
 }
 
