@@ -7,6 +7,8 @@ import {renderApp} from './renderApp';
 /** Covers the celebration of an item and the input lock of the next one. */
 export const ITEM_TRANSITION_MS = 2500;
 
+export const REWARD_LOCK_MS = 1100;
+
 const MAX_ANSWERS_PER_ROUND = 20;
 
 /** Renders the App with one child, Aisha (child-1), and opens her Home. */
@@ -55,4 +57,5 @@ export async function playToReward(driver) {
     await driver.answerCorrectly();
     await advanceTime(ITEM_TRANSITION_MS);
   }
+  await advanceTime(REWARD_LOCK_MS);
 }

@@ -1,5 +1,6 @@
 import {act} from '@testing-library/react-native';
 import {sample} from 'es-toolkit/array';
+import {REWARD_LOCK_MS} from '../childActions';
 import {advanceTime} from '../device';
 import {GATE_QUESTION_PATTERN, solveGateQuestion} from '../solveGateQuestion';
 import {INVARIANTS} from './invariants';
@@ -53,6 +54,10 @@ export class Session {
     this.inputLog.push({screenName: before.screen.name, description});
     await performInput();
     this.state = this.readState(mayBeUnlocked);
+    if (this.screen.name === 'Reward' && this.screen.controls.length === 0) {
+      await advanceTime(REWARD_LOCK_MS);
+      this.state = this.readState(mayBeUnlocked);
+    }
     INVARIANTS.forEach(check => check({before, after: this.state}));
   }
 

@@ -48,6 +48,16 @@ describe('input lock', () => {
     expect(services.audio.getPlayedClipIds('feedback')).toEqual(['wow']);
   });
 
+  test('ignores the reward buttons while the stars land', async () => {
+    await answerItems(4);
+    await driver.answerCorrectly();
+    await advanceTime(CELEBRATION_MS + 600);
+
+    await pressButton('Home');
+
+    expect(queryReward()).toBeOnTheScreen();
+  });
+
   test('counts a double tap on the right choice once', async () => {
     await driver.answerCorrectly();
     await driver.answerCorrectly();

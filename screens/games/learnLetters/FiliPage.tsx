@@ -32,8 +32,7 @@ function FiliTileView({
   isActive,
   onPress,
 }: FiliTileProps): ReactElement {
-  // A short vowel and its long form share a tone.
-  const tone = getToneAt(Math.floor(filiIndex / 2));
+  const tone = getToneAt(filiIndex);
   const fontSize = Math.min(rect.height * 0.52, rect.width * 0.8);
   return (
     <CardButton

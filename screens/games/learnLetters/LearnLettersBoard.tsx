@@ -69,7 +69,10 @@ export function LearnLettersBoard({
   return (
     <>
       {/* The grid stays mounted, since mounting 24 tiles would delay Close. */}
-      <View style={isGridVisible ? StyleSheet.absoluteFill : styles.hidden}>
+      <View
+        aria-hidden={!isGridVisible}
+        collapsable={false}
+        style={[StyleSheet.absoluteFill, !isGridVisible && styles.hidden]}>
         <LetterGrid
           size={size}
           seenIndexes={progress.seenLetterIndexes}
@@ -107,5 +110,6 @@ export function LearnLettersBoard({
 }
 
 const styles = StyleSheet.create({
-  hidden: {display: 'none'},
+  // With display: 'none', iOS deletes the views and their gesture handlers detach.
+  hidden: {opacity: 0, pointerEvents: 'none'},
 });

@@ -1,7 +1,8 @@
 import {compact} from 'es-toolkit/array';
-import {useEffect, type ReactElement} from 'react';
+import {useEffect, useState, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Card} from '../../../components/Card';
+import {useForegroundTimeout} from '../../../components/hooks/useForegroundTimeout';
 import {useScreenMetrics} from '../../../components/hooks/useScreenMetrics';
 import {Bobbing} from '../../../components/motion/Bobbing';
 import {PopIn} from '../../../components/motion/PopIn';
@@ -19,6 +20,10 @@ import {RewardStars} from './RewardStars';
 
 /** The size that the card needs at scale 1. Lengths below are multiplied by scale. */
 const DESIGN_SIZE = {width: 560, height: 690};
+/** Holds three buttons of the minimum size. */
+const MIN_WIDTH = 296;
+/** The buttons are where the answers were, so they wait until the stars have landed. */
+const INPUT_LOCK_MS = 1100;
 
 export interface RewardActions {
   onHome: () => void;
@@ -41,6 +46,11 @@ export function RewardOverlay({
 }: RewardOverlayProps): ReactElement {
   const {width, height, gap} = useScreenMetrics();
   const sound = useSound();
+  const [isLocked, setIsLocked] = useState(true);
+  useForegroundTimeout(
+    () => setIsLocked(false),
+    isLocked ? INPUT_LOCK_MS : null,
+  );
   useMusic(true);
   useEffect(() => {
     sound.speak(
@@ -59,11 +69,14 @@ export function RewardOverlay({
   return (
     <Overlay label="Reward">
       <Confetti />
-      <PopIn style={{marginTop: starOverhang}}>
+      <PopIn
+        style={{
+          width: Math.max(MIN_WIDTH, DESIGN_SIZE.width * scale),
+          marginTop: starOverhang,
+        }}>
         <Card
           radius={RADII.xl}
           faceStyle={{
-            minWidth: DESIGN_SIZE.width * scale,
             paddingHorizontal: 24 * scale,
             paddingBottom: 24 * scale,
             gap: 14 * scale,
@@ -86,7 +99,12 @@ export function RewardOverlay({
               <NewSticker sticker={newSticker} size={128 * scale} />
             )}
           </View>
-          <View style={[styles.row, {gap: 20 * scale, marginTop: 10 * scale}]}>
+          <View
+            style={[
+              styles.row,
+              isLocked && styles.locked,
+              {gap: 20 * scale, marginTop: 10 * scale},
+            ]}>
             {onNext && (
               <PhraseButton
                 phraseId="play"
@@ -120,4 +138,5 @@ export function RewardOverlay({
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row-reverse', alignItems: 'center'},
+  locked: {opacity: 0.3, pointerEvents: 'none'},
 });
