@@ -43,13 +43,14 @@ export function layoutGrid(
   options: GridOptions,
 ): Rect[] {
   const {gap, columnCounts = range(cellCount, 0, -1)} = options;
-  const columnCount =
+  const maxColumnCount =
     maxBy(columnCounts, count => {
       const {width, height} = getCellSize(cellCount, count, bounds, options);
       return width * height;
     }) ?? 1;
+  const rowCount = Math.ceil(cellCount / maxColumnCount);
+  const columnCount = Math.ceil(cellCount / rowCount);
   const cell = getCellSize(cellCount, columnCount, bounds, options);
-  const rowCount = Math.ceil(cellCount / columnCount);
 
   return range(cellCount).map(index => {
     const rowIndex = Math.floor(index / columnCount);

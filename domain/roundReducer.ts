@@ -37,10 +37,11 @@ export type RoundAction =
   | {type: 'advanceItem'};
 
 export function createRoundState(
-  options: Pick<RoundState, 'phase' | 'itemCount' | 'isHintVisible'>,
+  options: Pick<RoundState, 'itemCount' | 'isHintVisible'>,
 ): RoundState {
   return {
     ...options,
+    phase: 'playing',
     itemIndex: 0,
     correctCount: 0,
     wrongCount: 0,

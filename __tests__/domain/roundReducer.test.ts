@@ -19,7 +19,7 @@ function createMiss(choiceId) {
 function applyActions(...actions) {
   return actions.reduce(
     roundReducer,
-    createRoundState({phase: 'playing', itemCount: 2, isHintVisible: false}),
+    createRoundState({itemCount: 2, isHintVisible: false}),
   );
 }
 

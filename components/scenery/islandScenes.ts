@@ -41,18 +41,17 @@ export const ISLAND_SCENES = {
   beach: {
     backgroundColors: ['#9FDFFA', '#E4F8FF', '#FFF8E1'],
     bands: [
-      {edge: 'scallop', level: 1.5, color: '#F8FDFF'},
-      {edge: 'flat', level: 1.38, color: '#6CCBEE'},
-      {edge: 'ripple', level: 1.27, color: '#72D8E4'},
-      {edge: 'ripple', level: 1.12, color: '#97E8DF'},
+      {edge: 'flat', level: 1.85, color: '#6CCBEE'},
+      {edge: 'ripple', level: 1.8, color: '#8FE4DF'},
+      {edge: 'dune', level: 1.72, color: '#FFF3D2', foamColor: '#FFFFFF'},
+      {edge: 'dune', level: 1.3, color: '#FFEBBA'},
       {
         edge: 'dune',
-        level: 0.84,
-        color: '#FFE2A3',
+        level: -0.2,
+        color: '#8FE4DF',
         foamColor: '#FFFFFF',
-        mascotLevel: -0.1,
+        mascotLevel: 0.9,
       },
-      {edge: 'dune', level: 0.58, color: '#FFEEC4', mascotLevel: -0.5},
     ],
     groundClusters: [
       {

@@ -50,11 +50,11 @@ export const SEA_SCENES = {
     hasOpenSky: true,
   },
   jetty: {
-    backgroundColors: ['#C3E4FF', '#E9F0FF', '#FFE7D6'],
+    backgroundColors: ['#DDF2FF', '#FFFFFF'],
     bands: [
-      {edge: 'scallop', level: 1.36, color: '#FFF5F0'},
-      {edge: 'flat', level: 1.2, color: '#A9DFFA'},
-      {edge: 'ripple', level: 1.08, color: '#86D0F7'},
+      {edge: 'flat', level: 1.82, color: '#A9DFFA'},
+      {edge: 'ripple', level: 1.55, color: '#96D7F8'},
+      {edge: 'ripple', level: 1.26, color: '#7FCCF6'},
       {edge: 'ripple', level: 0.78, color: '#63BFF2'},
       {edge: 'ripple', level: 0.36, color: '#4BB0EC'},
     ],

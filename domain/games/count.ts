@@ -31,6 +31,8 @@ const COUNTABLE_WORDS = [
 export interface CountItem extends ChoiceItem<Word> {
   count: number;
   picturedWord: Word;
+  /** True when each choice also shows its number as dots. */
+  hasDots: boolean;
 }
 
 function getNumberValue(numberWord: Word): number {
@@ -49,5 +51,6 @@ export function generateCountRound(
     ...item,
     count: getNumberValue(item.answer),
     picturedWord: picturedWords[index],
+    hasDots: difficulty === 'easy',
   }));
 }

@@ -27,11 +27,11 @@ export function GameLayout({
   return (
     <View aria-hidden={isCovered} style={styles.screen}>
       <Scene sceneId={sceneId} groundHeight={groundHeight} />
+      <Mascot jumpCount={correctCount} />
       <View testID="board" aria-busy={isLocked} style={getRectStyle(board)}>
         {children}
       </View>
       <GameTopBar {...topBarProps} />
-      <Mascot jumpCount={correctCount} />
     </View>
   );
 }

@@ -12,18 +12,11 @@ import {useRound} from './useRound';
 
 interface GameRoundProps extends RewardActions {
   gameId: GameId;
-  startsLocked: boolean;
 }
 
-export function GameRound({
-  gameId,
-  startsLocked,
-  ...actions
-}: GameRoundProps): ReactElement {
-  const {state, roundProgress, item, boardCallbacks, replayPrompt} = useRound(
-    gameId,
-    startsLocked,
-  );
+export function GameRound({gameId, ...actions}: GameRoundProps): ReactElement {
+  const {state, roundProgress, item, boardCallbacks, replayPrompt} =
+    useRound(gameId);
   const {boardSize} = useGameMetrics();
   const starCount = useChildren().activeChild?.stars ?? 0;
   const [initialStarCount] = useState(starCount);

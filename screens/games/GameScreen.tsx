@@ -26,8 +26,6 @@ export function GameScreen({
     <GameRound
       key={roundIndex}
       gameId={playlist[playlistIndex]}
-      // The second tap of a double tap on the reward would land on the new board.
-      startsLocked={roundIndex > 0}
       onHome={openHome}
       onPlayAgain={startNextRound}
       onNext={playlistIndex < playlist.length - 1 ? startNextGame : undefined}

@@ -50,7 +50,7 @@ function CaptionedCard({
       : splitRows(face, 0.63, 0);
   const hasCaption = textRect.height >= MIN_TEXT_HEIGHT_WITH_CAPTION;
   const fontSize = Math.min(
-    textRect.height * (hasCaption ? 0.54 : 0.62),
+    textRect.height * (hasCaption ? 0.49 : 0.62),
     textRect.width * 0.44,
   );
 
@@ -79,7 +79,7 @@ function CaptionedCard({
           <AppText
             size={9 + fontSize * 0.11}
             align="center"
-            style={{marginTop: fontSize * -0.28, marginBottom: fontSize * 0.1}}>
+            style={{marginTop: fontSize * -0.12, marginBottom: fontSize * 0.1}}>
             {english}
           </AppText>
         )}

@@ -29,7 +29,7 @@ interface Round {
 }
 
 /** Runs one round of a game: generation, scoring, feedback sounds and saving. */
-export function useRound(gameId: GameId, startsLocked: boolean): Round {
+export function useRound(gameId: GameId): Round {
   const {game} = GAME_CATALOG[gameId];
   const sound = useSound();
   const {getProgress, markGameOpened, saveRound} = useProgress();
@@ -40,7 +40,6 @@ export function useRound(gameId: GameId, startsLocked: boolean): Round {
   );
   const [state, dispatch] = useRoundState(() =>
     createRoundState({
-      phase: startsLocked ? 'entering' : 'playing',
       itemCount: items.length,
       isHintVisible: !hasOpenedGame(progress, gameId),
     }),

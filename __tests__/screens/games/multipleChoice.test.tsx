@@ -1,5 +1,6 @@
 import {screen} from '@testing-library/react-native';
 import {COLORS} from '../../../config/theme';
+import {LETTERS} from '../../../content/letters';
 import {getWordsInCategory} from '../../../content/words';
 import {ITEM_TRANSITION_MS, renderGame} from '../../../test/childActions';
 import {advanceTime, pressButton, pressElement} from '../../../test/device';
@@ -34,13 +35,23 @@ describe('First letter', () => {
     ]);
   });
 
-  test('hides the written word before the answer', async () => {
+  test('speaks a letter without answering', async () => {
+    const {audio} = await renderGame('first-letter');
+    const letter = LETTERS[getPromptWord().firstLetterIndex];
+    audio.clearPlayed();
+
+    await pressButton(`Hear ${letter.nameThaana}`);
+
+    expect(audio.getPlayedClipIds()).toEqual([letter.contentId]);
+  });
+
+  test('hides the whole word before the answer', async () => {
     await renderGame('first-letter');
 
     expect(screen.queryByText(getPromptWord().thaana)).toBeNull();
   });
 
-  test('shows the written word after the answer', async () => {
+  test('shows the whole word after the answer', async () => {
     await renderGame('first-letter');
 
     await firstLetterDriver.answerCorrectly();

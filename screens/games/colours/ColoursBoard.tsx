@@ -1,6 +1,5 @@
 import type {ReactElement} from 'react';
 import {BALLOON_ASPECT_RATIO} from '../../../components/Balloon';
-import {Picture} from '../../../components/Picture';
 import type {Word} from '../../../content/words';
 import type {ChoiceItem} from '../../../domain/games/multipleChoice';
 import type {BoardProps} from '../defineGame';
@@ -20,9 +19,7 @@ export function ColoursBoard(
       {...props}
       choiceAspectRatio={BALLOON_ASPECT_RATIO}
       renderChoice={renderBalloon}
-      renderSolution={size => (
-        <Picture imageId={props.item.answer.contentId} size={size} />
-      )}
+      speakerImageId="word-pigeon"
       solvedEffect="pop"
     />
   );

@@ -77,7 +77,7 @@ const styles = StyleSheet.create({
     borderRadius: RADII.round,
     pointerEvents: 'none',
   },
-  marked: {backgroundColor: TONES.yellow.tint},
+  marked: {backgroundColor: COLORS.card},
   pressed: {transform: [{scale: PRESSED_SCALE}]},
   badge: {
     position: 'absolute',

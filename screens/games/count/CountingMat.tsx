@@ -49,7 +49,7 @@ export function CountingMat({
     );
     return layoutGrid(item.count, bounds, {
       gap: 2,
-      maxCellHeight: height * 0.55,
+      maxCellHeight: height * 0.7,
     });
   }, [borderWidth, height, item.count, width]);
 
@@ -66,7 +66,7 @@ export function CountingMat({
   return (
     <PopIn style={getRectStyle(rect)}>
       <Card
-        tone={TONES.coral}
+        tone={TONES.teal}
         radius={RADII.xl}
         style={StyleSheet.absoluteFill}
         faceStyle={styles.towel}>
@@ -99,11 +99,11 @@ const styles = StyleSheet.create({
   stripe: {
     alignSelf: 'stretch',
     width: '7%',
-    backgroundColor: TONES.coral.tint,
+    backgroundColor: COLORS.card,
   },
   center: {
     position: 'absolute',
     borderRadius: RADII.md,
-    backgroundColor: COLORS.card,
+    backgroundColor: TONES.teal.tint,
   },
 });

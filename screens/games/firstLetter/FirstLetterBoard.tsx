@@ -1,93 +1,54 @@
 import type {ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
 import {useScreenMetrics} from '../../../components/hooks/useScreenMetrics';
-import {IconBadge} from '../../../components/IconBadge';
-import {PopIn} from '../../../components/motion/PopIn';
-import {ThaanaText} from '../../../components/ThaanaText';
-import {TONES} from '../../../config/theme';
 import type {Letter} from '../../../content/letters';
-import {splitRows} from '../../../domain/boardLayout';
 import type {FirstLetterItem} from '../../../domain/games/firstLetter';
-import {insetRect} from '../../../domain/geometry';
 import {layoutGrid} from '../../../domain/gridLayout';
 import type {BoardProps} from '../defineGame';
 import {ChoiceBoard} from '../multipleChoice/ChoiceBoard';
 import type {ChoiceFaceProps} from '../multipleChoice/ChoiceTarget';
-import {FramedPicture} from '../multipleChoice/FramedPicture';
-import {PromptCard} from '../multipleChoice/PromptCard';
 import {Coconut} from './Coconut';
+import {WordPrompt} from './WordPrompt';
 
 function renderCoconut(props: ChoiceFaceProps<Letter>): ReactElement {
   return <Coconut {...props} />;
 }
 
+/** From top to bottom: the word, a row of coconuts, and their listen buttons. */
 export function FirstLetterBoard(
   props: BoardProps<FirstLetterItem>,
 ): ReactElement {
   const {answer, choices, word} = props.item;
-  const {gap, isLandscape} = useScreenMetrics();
+  const {width, height} = props.size;
+  const {gap, targetSize, isLandscape} = useScreenMetrics();
 
-  const bounds = insetRect({x: 0, y: 0, ...props.size}, gap / 4);
-  const [promptArea, choiceArea] = splitRows(
-    bounds,
-    isLandscape ? 0.55 : 0.42,
-    gap,
+  const listenTop = height - targetSize;
+  const rowHeight = Math.min(width / choices.length, listenTop * 0.47);
+  const rowTop = listenTop - rowHeight;
+  const [promptRect] = layoutGrid(
+    1,
+    {x: 0, y: 0, width, height: rowTop - gap / 2},
+    {gap, minAspectRatio: 0.9, maxAspectRatio: isLandscape ? 2.8 : 1.1},
   );
-  const [promptRect] = layoutGrid(1, promptArea, {gap, maxAspectRatio: 2.2});
-  const pictureSize = Math.min(
-    promptRect.height * 0.86,
-    promptRect.width * 0.52,
+  const choiceRects = layoutGrid(
+    choices.length,
+    {x: 0, y: rowTop, width, height: rowHeight},
+    {gap: gap / 2},
   );
-  const wordWidth = promptRect.width * 0.92 - pictureSize;
-
-  // The written word would give the letter away, so it appears with the answer.
-  function renderPrompt(isSolved: boolean): ReactElement {
-    return (
-      <PromptCard word={word} rect={promptRect}>
-        <View style={styles.row}>
-          <FramedPicture
-            imageId={word.contentId}
-            size={pictureSize}
-            isSolved={isSolved}
-          />
-          <View style={[styles.word, {width: wordWidth}]}>
-            {isSolved ? (
-              <PopIn initialScale={0.3} style={{width: wordWidth}}>
-                <ThaanaText
-                  size={pictureSize * 0.42}
-                  maxWidth={wordWidth}
-                  highlightedGlyph={answer.glyph}>
-                  {word.thaana}
-                </ThaanaText>
-              </PopIn>
-            ) : (
-              <IconBadge
-                icon="ear-hearing"
-                size={pictureSize * 0.52}
-                backgroundColor={TONES.orange.tint}
-                color={TONES.orange.text}
-              />
-            )}
-          </View>
-        </View>
-      </PromptCard>
-    );
-  }
 
   return (
     <ChoiceBoard
       {...props}
-      choiceRects={layoutGrid(choices.length, choiceArea, {
-        gap: isLandscape ? gap * 2 : gap / 2,
-      })}
-      renderPrompt={renderPrompt}
+      choiceRects={choiceRects}
+      listenAreas={choiceRects.map(rect => ({
+        ...rect,
+        y: listenTop,
+        height: targetSize,
+      }))}
+      renderPrompt={isSolved => (
+        <WordPrompt word={word} rect={promptRect} isSolved={isSolved} />
+      )}
       renderChoice={renderCoconut}
       solvedClipIds={[answer.contentId, word.contentId]}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  row: {flexDirection: 'row-reverse', alignItems: 'center'},
-  word: {alignItems: 'center'},
-});

@@ -1,13 +1,15 @@
 import {useState, type ReactElement, type ReactNode} from 'react';
+import {useScreenMetrics} from '../../../components/hooks/useScreenMetrics';
 import {useStableCallback} from '../../../components/hooks/useStableCallback';
 import type {EffectClipId} from '../../../content/clips';
 import type {Letter} from '../../../content/letters';
 import type {Word} from '../../../content/words';
 import {useSound} from '../../../contexts/SoundContext';
 import type {ChoiceItem} from '../../../domain/games/multipleChoice';
-import type {Rect} from '../../../domain/geometry';
+import {centerRect, type Rect} from '../../../domain/geometry';
 import type {BoardProps} from '../defineGame';
 import {getTapPath, HintHand} from '../HintHand';
+import {ListenButton} from '../ListenButton';
 import {
   ChoiceTarget,
   type ChoiceFaceProps,
@@ -16,6 +18,8 @@ import {
 
 interface ChoiceBoardProps<Choice> extends BoardProps<ChoiceItem<Choice>> {
   choiceRects: Rect[];
+  /** For written choices: where to center the button that speaks each one. */
+  listenAreas?: Rect[];
   renderPrompt: (isSolved: boolean) => ReactNode;
   /** Must keep its identity, or every answer renders all choices again. */
   renderChoice: (props: ChoiceFaceProps<Choice>) => ReactNode;
@@ -27,16 +31,20 @@ interface ChoiceBoardProps<Choice> extends BoardProps<ChoiceItem<Choice>> {
 /** The rules of every multiple-choice game; the game supplies the look. */
 export function ChoiceBoard<Choice extends Letter | Word>({
   item: {answer, choices},
+  isLocked,
   isHintVisible,
   onAnswer,
   onItemComplete,
+  onActivity,
   choiceRects,
+  listenAreas = [],
   renderPrompt,
   renderChoice,
   solvedClipIds = [answer.contentId],
   solvedEffect,
 }: ChoiceBoardProps<Choice>): ReactElement {
   const sound = useSound();
+  const {targetSize} = useScreenMetrics();
   const [isSolved, setIsSolved] = useState(false);
 
   const selectChoice = useStableCallback((choice: Choice): ChoiceOutcome => {
@@ -62,13 +70,33 @@ export function ChoiceBoard<Choice extends Letter | Word>({
     return 'correct';
   });
 
+  const speakChoice = useStableCallback((clipId: string) => {
+    if (!isLocked) {
+      sound.speak([clipId]);
+      onActivity();
+    }
+  });
+
   return (
     <>
       {renderPrompt(isSolved)}
+      {listenAreas.map((area, index) => {
+        const choice: Letter | Word = choices[index];
+        return (
+          <ListenButton
+            key={choice.contentId}
+            thaana={'glyph' in choice ? choice.nameThaana : choice.thaana}
+            clipId={choice.contentId}
+            rect={centerRect({width: targetSize, height: targetSize}, area)}
+            onSpeak={speakChoice}
+          />
+        );
+      })}
       {choices.map((choice, index) => (
         <ChoiceTarget
           key={choice.contentId}
           choice={choice}
+          index={index}
           rect={choiceRects[index]}
           isSelected={isSolved && choice === answer}
           onSelect={selectChoice}

@@ -14,6 +14,7 @@ export type ChoiceOutcome = 'correct' | 'wrong' | 'ignored';
 
 export interface ChoiceFaceProps<Choice> {
   choice: Choice;
+  index: number;
   rect: Rect;
   isPressed: boolean;
   /** True for the answer once the child has tapped it. */
@@ -22,6 +23,7 @@ export interface ChoiceFaceProps<Choice> {
 
 interface ChoiceTargetProps<Choice> {
   choice: Choice;
+  index: number;
   rect: Rect;
   isSelected: boolean;
   onSelect: (choice: Choice) => ChoiceOutcome;
@@ -30,6 +32,7 @@ interface ChoiceTargetProps<Choice> {
 
 function ChoiceTargetView<Choice extends Letter | Word>({
   choice,
+  index,
   rect,
   isSelected,
   onSelect,
@@ -56,7 +59,7 @@ function ChoiceTargetView<Choice extends Letter | Word>({
         style={styles.target}>
         {isPressed => (
           <View style={styles.content}>
-            {renderFace({choice, rect, isPressed, isSelected})}
+            {renderFace({choice, index, rect, isPressed, isSelected})}
           </View>
         )}
       </TapTarget>

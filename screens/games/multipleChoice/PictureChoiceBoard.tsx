@@ -1,15 +1,16 @@
 import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {getRectStyle} from '../../../components/getRectStyle';
 import {useScreenMetrics} from '../../../components/hooks/useScreenMetrics';
-import {IconBadge} from '../../../components/IconBadge';
-import {PopIn} from '../../../components/motion/PopIn';
+import {Hop} from '../../../components/motion/Hop';
+import {Picture} from '../../../components/Picture';
 import {ThaanaText} from '../../../components/ThaanaText';
-import {COLORS, TONES} from '../../../config/theme';
+import {COLORS, SPACING} from '../../../config/theme';
 import type {EffectClipId} from '../../../content/clips';
 import type {Word} from '../../../content/words';
-import {splitRows} from '../../../domain/boardLayout';
+import {splitColumns, splitRows} from '../../../domain/boardLayout';
 import type {ChoiceItem} from '../../../domain/games/multipleChoice';
-import {centerRect, insetRect} from '../../../domain/geometry';
+import {insetRect} from '../../../domain/geometry';
 import {layoutGrid} from '../../../domain/gridLayout';
 import type {BoardProps} from '../defineGame';
 import {ChoiceBoard} from './ChoiceBoard';
@@ -17,78 +18,79 @@ import type {ChoiceFaceProps} from './ChoiceTarget';
 import {PromptCard} from './PromptCard';
 
 interface PictureChoiceBoardProps extends BoardProps<ChoiceItem<Word>> {
+  /** The animal that says the word. It must face left. */
+  speakerImageId: string;
   choiceAspectRatio: number;
   renderChoice: (props: ChoiceFaceProps<Word>) => ReactNode;
-  /** Draws the answer beside its word once the item is solved. */
-  renderSolution: (size: number) => ReactNode;
   solvedEffect?: EffectClipId;
 }
 
-/** A written word above the pictures to choose from. */
+/** A word in an animal's speech bubble, above the pictures to choose from. */
 export function PictureChoiceBoard({
+  speakerImageId,
   choiceAspectRatio,
-  renderSolution,
   ...boardProps
 }: PictureChoiceBoardProps): ReactElement {
-  const {item, size} = boardProps;
-  const {gap} = useScreenMetrics();
+  const {answer, choices} = boardProps.item;
+  const {gap, isLandscape} = useScreenMetrics();
 
   const [promptArea, choiceArea] = splitRows(
-    {x: 0, y: 0, ...size},
-    size.width > size.height ? 0.28 : 0.2,
+    {x: 0, y: 0, ...boardProps.size},
+    isLandscape ? 0.31 : 0.21,
     gap,
   );
-  const promptRect = centerRect(
-    {
-      width: Math.min(promptArea.width - gap, promptArea.height * 3),
-      height: promptArea.height,
-    },
-    promptArea,
-  );
-  const solutionSize = promptRect.height * 0.62;
+  const [promptRect] = layoutGrid(1, promptArea, {gap, maxAspectRatio: 3.6});
+  const [speakerRect, bubbleRect] = splitColumns(promptRect, 0.3, gap);
+  const tailSize = bubbleRect.height * 0.2;
 
   function renderPrompt(isSolved: boolean): ReactElement {
-    const textWidth = promptRect.width * 0.88 - solutionSize;
     return (
-      <PromptCard word={item.answer} rect={promptRect}>
-        <View style={styles.row}>
-          {isSolved ? (
-            <PopIn initialScale={0.2}>{renderSolution(solutionSize)}</PopIn>
-          ) : (
-            <IconBadge
-              icon="help"
-              size={solutionSize}
-              backgroundColor={TONES.white.tint}
-              color={COLORS.textSecondary}
+      <>
+        <View style={getRectStyle(speakerRect)}>
+          <Hop isActive={isSolved} height={gap}>
+            <Picture
+              imageId={speakerImageId}
+              size={Math.min(speakerRect.width, speakerRect.height)}
             />
-          )}
-          <View style={{width: textWidth}}>
-            <ThaanaText size={promptRect.height * 0.58} maxWidth={textWidth}>
-              {item.answer.thaana}
-            </ThaanaText>
-          </View>
+          </Hop>
         </View>
-      </PromptCard>
+        <PromptCard word={answer} rect={bubbleRect}>
+          <View
+            style={[
+              styles.tail,
+              {width: tailSize, height: tailSize, right: tailSize * -0.4},
+            ]}
+          />
+          <ThaanaText
+            size={bubbleRect.height * 0.57}
+            maxWidth={bubbleRect.width * 0.9}>
+            {answer.thaana}
+          </ThaanaText>
+        </PromptCard>
+      </>
     );
   }
 
   return (
     <ChoiceBoard
       {...boardProps}
-      choiceRects={layoutGrid(
-        item.choices.length,
-        insetRect(choiceArea, gap / 2),
-        {
-          gap: gap * 1.4,
-          minAspectRatio: choiceAspectRatio,
-          maxAspectRatio: choiceAspectRatio,
-        },
-      )}
+      choiceRects={layoutGrid(choices.length, insetRect(choiceArea, gap / 2), {
+        gap: gap * 1.4,
+        columnCounts: [choices.length, 2],
+        minAspectRatio: choiceAspectRatio,
+        maxAspectRatio: choiceAspectRatio,
+      })}
       renderPrompt={renderPrompt}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  row: {flexDirection: 'row', alignItems: 'center'},
+  tail: {
+    position: 'absolute',
+    top: '28%',
+    borderRadius: SPACING.xs,
+    backgroundColor: COLORS.card,
+    transform: [{rotate: '45deg'}],
+  },
 });

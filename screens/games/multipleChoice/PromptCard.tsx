@@ -11,6 +11,7 @@ import type {Rect} from '../../../domain/geometry';
 interface PromptCardProps {
   word: Word;
   rect: Rect;
+  radius?: number;
   children: ReactNode;
 }
 
@@ -18,6 +19,7 @@ interface PromptCardProps {
 export function PromptCard({
   word,
   rect,
+  radius = RADII.xl,
   children,
 }: PromptCardProps): ReactElement {
   const sound = useSound();
@@ -26,7 +28,7 @@ export function PromptCard({
       <CardButton
         testID="prompt"
         label={word.english}
-        radius={RADII.xl}
+        radius={radius}
         style={StyleSheet.absoluteFill}
         onPress={() => sound.speak([word.contentId])}>
         {children}

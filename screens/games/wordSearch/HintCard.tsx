@@ -14,6 +14,8 @@ import {AnswerMotion} from '../drag/AnswerMotion';
 import {getCardTone} from '../drag/getCardTone';
 
 const MIN_WORD_HEIGHT = 38;
+/** A card wider than this shows its word beside the picture. */
+const MAX_STACKED_ASPECT_RATIO = 1.4;
 
 interface HintCardProps {
   word: Word;
@@ -35,9 +37,16 @@ function HintCardView({
   const [wasPressed, setWasPressed] = useState(false);
   const faceHeight = rect.height - EDGE_HEIGHT;
   const isWordShown = wasPressed || isFound || isHinted;
-  const captionHeight = isWordShown
+  const isRow =
+    isWordShown && rect.width > faceHeight * MAX_STACKED_ASPECT_RATIO;
+  const stackedCaptionHeight = isWordShown
     ? Math.max(MIN_WORD_HEIGHT, faceHeight * 0.4)
     : faceHeight * 0.24;
+  const captionHeight = isRow ? faceHeight * 0.8 : stackedCaptionHeight;
+  const pictureSize = isRow
+    ? Math.min(faceHeight * 0.76, rect.width * 0.38)
+    : Math.min((faceHeight - captionHeight) * 0.88, rect.width * 0.8);
+  const captionWidth = isRow ? rect.width * 0.92 - pictureSize : rect.width;
   const dotSize = Math.min(faceHeight, rect.width) * 0.085;
 
   function revealWord(): void {
@@ -54,16 +63,17 @@ function HintCardView({
         tone={getCardTone(tone, isFound)}
         onPress={revealWord}
         style={styles.card}
-        faceStyle={styles.face}>
-        <Picture
-          imageId={word.contentId}
-          size={Math.min((faceHeight - captionHeight) * 0.88, rect.width * 0.8)}
-        />
-        <View style={[styles.caption, {height: captionHeight}]}>
+        faceStyle={isRow ? styles.rowFace : styles.face}>
+        <Picture imageId={word.contentId} size={pictureSize} />
+        <View
+          style={[
+            styles.caption,
+            {width: captionWidth, height: captionHeight},
+          ]}>
           {isWordShown ? (
             <ThaanaText
               size={captionHeight / THAANA_LINE_HEIGHT_EM}
-              maxWidth={rect.width}>
+              maxWidth={captionWidth}>
               {word.thaana}
             </ThaanaText>
           ) : (
@@ -96,7 +106,8 @@ export const HintCard = memo(HintCardView);
 const styles = StyleSheet.create({
   card: {flex: 1},
   face: {paddingTop: SPACING.xs},
-  caption: {alignSelf: 'stretch', justifyContent: 'center'},
+  rowFace: {flexDirection: 'row-reverse'},
+  caption: {justifyContent: 'center'},
   dots: {flexDirection: 'row', justifyContent: 'center'},
   dot: {borderRadius: RADII.round},
 });
