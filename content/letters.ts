@@ -29,3 +29,7 @@ export const LETTERS: readonly Letter[] = letterRows.map((row, index) => ({
     stroke.map(([x, y]) => ({x, y})),
   ),
 }));
+
+export function isLetter(item: Letter | Word): item is Letter {
+  return 'glyph' in item;
+}

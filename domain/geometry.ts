@@ -30,6 +30,15 @@ export function containsPoint(rect: Rect, point: Point): boolean {
   );
 }
 
+export function getSquareAround(center: Point, side: number): Rect {
+  return {
+    x: center.x - side / 2,
+    y: center.y - side / 2,
+    width: side,
+    height: side,
+  };
+}
+
 /** Returns a rectangle of the given size with the same center as bounds. */
 export function centerRect(size: Size, bounds: Rect): Rect {
   return {

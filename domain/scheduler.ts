@@ -1,6 +1,6 @@
 import {partition, shuffle, sortBy} from 'es-toolkit/array';
 import {clamp} from 'es-toolkit/math';
-import type {Letter} from '../content/letters';
+import {isLetter, type Letter} from '../content/letters';
 import {STARTER_WORDS} from '../content/starterWords';
 import {WORDS, type Word} from '../content/words';
 import {applyAnswer, isDue, isMastered, postponeReview} from './leitner';
@@ -24,7 +24,7 @@ const MAX_SKILL_LEVEL = 5;
 
 /** Within one pool, items of lower rank are introduced first. */
 function getTeachingRank(item: Letter | Word): number {
-  if ('glyph' in item) {
+  if (isLetter(item)) {
     return item.index;
   }
   if (item.category !== 'object') {
@@ -45,7 +45,7 @@ function orderNewItems<Item extends Letter | Word>(
   const entries = sortBy(items, [getTeachingRank]).map((item, index) => ({
     item,
     isUnseenLetter:
-      'glyph' in item && !progress.seenLetterIndexes.has(item.index),
+      isLetter(item) && !progress.seenLetterIndexes.has(item.index),
     position: index + Math.random() * jitter,
   }));
   return sortBy(entries, ['isUnseenLetter', 'position']).map(

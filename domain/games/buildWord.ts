@@ -1,8 +1,8 @@
-import {partition, shuffle, uniq, uniqBy} from 'es-toolkit/array';
-import {isEqual} from 'es-toolkit/predicate';
+import {partition, uniq, uniqBy} from 'es-toolkit/array';
 import type {Word} from '../../content/words';
 import {ITEMS_PER_ROUND} from '../roundReducer';
 import type {Difficulty} from '../types';
+import {shuffleToDifferentOrder} from './shuffleToDifferentOrder';
 
 const MAX_TILE_COUNT = 4;
 const PREFERRED_TILE_COUNTS: Record<Difficulty, readonly number[]> = {
@@ -23,12 +23,6 @@ function isBuildable({syllables}: Word): boolean {
   return syllables.length <= MAX_TILE_COUNT && uniq(syllables).length > 1;
 }
 
-function shuffleTiles(syllables: readonly string[]): string[] {
-  const tiles = shuffle(syllables);
-  // A rotation by one changes every order whose tiles are not all equal.
-  return isEqual(tiles, syllables) ? [...tiles.slice(1), tiles[0]] : tiles;
-}
-
 export function generateBuildWordRound(
   candidates: readonly Word[],
   difficulty: Difficulty,
@@ -39,7 +33,7 @@ export function generateBuildWordRound(
   );
   return uniqBy([...preferredWords, ...otherWords], word => word.thaana)
     .slice(0, ITEMS_PER_ROUND)
-    .map(word => ({word, tiles: shuffleTiles(word.syllables)}));
+    .map(word => ({word, tiles: shuffleToDifferentOrder(word.syllables)}));
 }
 
 /** Compares text, so that equal tiles are interchangeable. */

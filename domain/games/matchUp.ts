@@ -3,6 +3,7 @@ import type {Word} from '../../content/words';
 import {ITEMS_PER_ROUND} from '../roundReducer';
 import type {Difficulty} from '../types';
 import {selectDistinctWords} from '../wordSelection';
+import {shuffleToDifferentOrder} from './shuffleToDifferentOrder';
 
 const PAIRS_PER_BOARD = 4;
 const MAX_SYLLABLE_COUNTS: Record<Difficulty, number> = {
@@ -14,15 +15,6 @@ const MAX_SYLLABLE_COUNTS: Record<Difficulty, number> = {
 export interface MatchUpItem {
   pictureColumn: readonly Word[];
   wordColumn: readonly Word[];
-}
-
-/** Returns words in a random order that differs from the given one. */
-function reorderWords(words: readonly Word[]): Word[] {
-  const shuffledWords = shuffle(words);
-  const isUnchanged = shuffledWords.every(
-    (word, index) => word === words[index],
-  );
-  return isUnchanged ? shuffledWords.reverse() : shuffledWords;
 }
 
 /** No word is on two boards, so a small pool gives fewer or smaller boards. */
@@ -40,7 +32,10 @@ export function generateMatchUpRound(
     const pictureColumn = shuffle(
       selectDistinctWords(remainingWords, PAIRS_PER_BOARD),
     );
-    items.push({pictureColumn, wordColumn: reorderWords(pictureColumn)});
+    items.push({
+      pictureColumn,
+      wordColumn: shuffleToDifferentOrder(pictureColumn),
+    });
     remainingWords = difference(remainingWords, pictureColumn);
   }
   return items;

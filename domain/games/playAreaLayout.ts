@@ -1,4 +1,4 @@
-import {centerRect, type Point, type Rect, type Size} from '../geometry';
+import {centerRect, type Rect, type Size} from '../geometry';
 
 interface PlayAreaOptions {
   gap: number;
@@ -10,15 +10,6 @@ interface PlayAreaOptions {
 interface PlayAreaLayout {
   square: Rect;
   panel: Rect;
-}
-
-export function getSquareAround(center: Point, side: number): Rect {
-  return {
-    x: center.x - side / 2,
-    y: center.y - side / 2,
-    width: side,
-    height: side,
-  };
 }
 
 /**

@@ -1,15 +1,12 @@
 import {useEffect, type ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import Animated, {
-  Easing,
   interpolate,
-  ReduceMotion,
   useAnimatedStyle,
   useSharedValue,
-  withRepeat,
-  withTiming,
 } from 'react-native-reanimated';
 import {useScreenMetrics} from '../../components/hooks/useScreenMetrics';
+import {createEssentialLoop} from '../../components/motion/createEssentialLoop';
 import {Picture} from '../../components/Picture';
 import {COLORS, RADII, TONES} from '../../config/theme';
 import type {Point, Rect} from '../../domain/geometry';
@@ -35,18 +32,13 @@ interface HintHandProps {
 export function HintHand({path}: HintHandProps): ReactElement {
   const size = useScreenMetrics().targetSize * 1.3;
   const ringSize = size * 0.6;
-  const duration = path.length > 1 ? DRAG_CYCLE_MS : TAP_CYCLE_MS;
+  const cycleMs = path.length > 1 ? DRAG_CYCLE_MS : TAP_CYCLE_MS;
 
   const cycle = useSharedValue(0);
   useEffect(() => {
-    const timing = withTiming(1, {
-      duration,
-      easing: Easing.linear,
-      reduceMotion: ReduceMotion.Never,
-    });
     cycle.set(0);
-    cycle.set(withRepeat(timing, -1, false, undefined, ReduceMotion.Never));
-  }, [cycle, duration]);
+    cycle.set(createEssentialLoop(1, cycleMs));
+  }, [cycle, cycleMs]);
 
   const positionStyle = useAnimatedStyle(() => {
     const position =

@@ -2,14 +2,15 @@ import {memo, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {CardButton} from '../../components/CardButton';
+import {getCardFaceRect} from '../../components/getCardFaceRect';
 import {getRectStyle} from '../../components/getRectStyle';
 import {LetterGlyph} from '../../components/LetterGlyph';
 import {Picture} from '../../components/Picture';
 import {ThaanaText} from '../../components/ThaanaText';
-import {EDGE_HEIGHT, getToneAt, RADII} from '../../config/theme';
+import {getToneAt, RADII} from '../../config/theme';
 import type {Letter} from '../../content/letters';
 import {splitColumns, splitRows} from '../../domain/boardLayout';
-import {insetRect, type Rect} from '../../domain/geometry';
+import type {Rect} from '../../domain/geometry';
 
 const MIN_TEXT_HEIGHT_WITH_CAPTION = 100;
 /** A card wider than this has its text beside the figure. */
@@ -40,10 +41,7 @@ function CaptionedCard({
   onSpeak,
 }: CaptionedCardProps): ReactElement {
   const padding = 3 + Math.min(rect.width, rect.height) * 0.02;
-  const face = insetRect(
-    {x: 0, y: 0, width: rect.width, height: rect.height - EDGE_HEIGHT},
-    padding,
-  );
+  const face = getCardFaceRect(rect, padding);
   const [figureRect, textRect] =
     rect.width > rect.height * MAX_STACKED_ASPECT_RATIO
       ? splitColumns(face, 0.54, padding)

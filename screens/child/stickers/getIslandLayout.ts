@@ -1,7 +1,7 @@
 import {getAreaBelowHeader} from '../../../components/Header';
 import type {ScreenMetrics} from '../../../components/hooks/useScreenMetrics';
 import {STICKERS, type Sticker} from '../../../content/stickers';
-import {centerRect, type Rect} from '../../../domain/geometry';
+import {centerRect, getSquareAround, type Rect} from '../../../domain/geometry';
 import {
   LANDSCAPE_STAGE,
   PORTRAIT_STAGE,
@@ -44,13 +44,8 @@ export function getIslandLayout(metrics: ScreenMetrics): IslandLayout {
       stage.minTargetSize * scale,
       pictureSize * TARGET_TO_PICTURE_RATIO,
     );
-    const target = {
-      x: bounds.x + x * scale - side / 2,
-      y: bounds.y + y * scale - side / 2,
-      width: side,
-      height: side,
-    };
-    return {sticker, target, pictureSize};
+    const center = {x: bounds.x + x * scale, y: bounds.y + y * scale};
+    return {sticker, target: getSquareAround(center, side), pictureSize};
   });
   return {stage, scale, bounds, slots};
 }

@@ -3,14 +3,15 @@ import {range} from 'es-toolkit/math';
 import {useDeferredValue, useMemo, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Card} from '../../../components/Card';
+import {getCardFaceRect} from '../../../components/getCardFaceRect';
 import {getRectStyle} from '../../../components/getRectStyle';
 import {useLatestState} from '../../../components/hooks/useLatestState';
 import {useStableCallback} from '../../../components/hooks/useStableCallback';
 import {PopIn} from '../../../components/motion/PopIn';
-import {COLORS, EDGE_HEIGHT, RADII, TONES} from '../../../config/theme';
+import {COLORS, RADII, TONES} from '../../../config/theme';
 import {useSound} from '../../../contexts/SoundContext';
 import {NUMBER_WORDS, type CountItem} from '../../../domain/games/count';
-import {insetRect, type Rect} from '../../../domain/geometry';
+import type {Rect} from '../../../domain/geometry';
 import {layoutGrid} from '../../../domain/gridLayout';
 import {CountedPicture} from './CountedPicture';
 
@@ -43,10 +44,7 @@ export function CountingMat({
   const {width, height} = rect;
   const borderWidth = Math.min(width, height) * 0.04;
   const cells = useMemo(() => {
-    const bounds = insetRect(
-      {x: 0, y: 0, width, height: height - EDGE_HEIGHT},
-      borderWidth * 1.5,
-    );
+    const bounds = getCardFaceRect({width, height}, borderWidth * 1.5);
     return layoutGrid(item.count, bounds, {
       gap: 2,
       maxCellHeight: height * 0.7,

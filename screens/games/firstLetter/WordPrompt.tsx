@@ -1,14 +1,15 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {getCardFaceRect} from '../../../components/getCardFaceRect';
 import {getRectStyle} from '../../../components/getRectStyle';
 import {PopIn} from '../../../components/motion/PopIn';
 import {fitThaanaSize} from '../../../components/thaanaMetrics';
 import {ThaanaText} from '../../../components/ThaanaText';
-import {EDGE_HEIGHT, RADII, TONES} from '../../../config/theme';
+import {RADII, TONES} from '../../../config/theme';
 import {splitGraphemes} from '../../../content/orthography';
 import type {Word} from '../../../content/words';
 import {splitColumns, splitRows} from '../../../domain/boardLayout';
-import {insetRect, type Rect} from '../../../domain/geometry';
+import type {Rect} from '../../../domain/geometry';
 import {FramedPicture} from '../multipleChoice/FramedPicture';
 import {PromptCard} from '../multipleChoice/PromptCard';
 
@@ -28,10 +29,7 @@ export function WordPrompt({
   rect,
   isSolved,
 }: WordPromptProps): ReactElement {
-  const face = insetRect(
-    {x: 0, y: 0, width: rect.width, height: rect.height - EDGE_HEIGHT},
-    rect.height * 0.04,
-  );
+  const face = getCardFaceRect(rect, rect.height * 0.04);
   const [pictureRect, wordRect] =
     rect.width > rect.height * MAX_STACKED_ASPECT_RATIO
       ? splitColumns(face, 0.42, 0)

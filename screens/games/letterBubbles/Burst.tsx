@@ -12,7 +12,7 @@ import {
   type BubbleLayout,
 } from '../../../domain/games/bubbleLayout';
 import type {Pop} from '../../../domain/games/bubbleStream';
-import {getCenter} from '../../../domain/geometry';
+import {getCenter, getSquareAround} from '../../../domain/geometry';
 import {GLYPH_RATIO} from './Bubble';
 
 const DURATION_MS = 800;
@@ -27,12 +27,7 @@ function BurstView({pop, letter, layout}: BurstProps): ReactElement {
   const {diameter} = layout;
   const start = getBubbleCenter(layout, pop.bubbleIndex, pop.offset);
   const end = getCenter(layout.targetCard);
-  const rect = {
-    x: start.x - diameter / 2,
-    y: start.y - diameter / 2,
-    width: diameter,
-    height: diameter,
-  };
+  const rect = getSquareAround(start, diameter);
 
   const progress = useMountProgress(DURATION_MS);
   const splashStyle = useAnimatedStyle(() => ({

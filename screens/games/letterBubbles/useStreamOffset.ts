@@ -1,16 +1,13 @@
 import {useEffect} from 'react';
 import {
   cancelAnimation,
-  Easing,
-  ReduceMotion,
   useAnimatedReaction,
   useDerivedValue,
   useSharedValue,
-  withRepeat,
-  withTiming,
   type DerivedValue,
 } from 'react-native-reanimated';
 import {useIsForeground} from '../../../components/hooks/useIsForeground';
+import {createEssentialLoop} from '../../../components/motion/createEssentialLoop';
 import {
   advanceStream,
   findVisibleTargetIndex,
@@ -19,11 +16,6 @@ import {
 } from '../../../domain/games/bubbleStream';
 
 const CLOCK_PERIOD_MS = 60_000;
-const CLOCK_TIMING = {
-  duration: CLOCK_PERIOD_MS,
-  easing: Easing.linear,
-  reduceMotion: ReduceMotion.Never,
-};
 
 /**
  * Advances the bubbles on the UI thread while the app is in the foreground.
@@ -39,9 +31,8 @@ export function useStreamOffset(
     if (!isForeground) {
       return;
     }
-    const timing = withTiming(CLOCK_PERIOD_MS, CLOCK_TIMING);
     clockMs.set(0);
-    clockMs.set(withRepeat(timing, -1, false, undefined, ReduceMotion.Never));
+    clockMs.set(createEssentialLoop(CLOCK_PERIOD_MS, CLOCK_PERIOD_MS));
     return () => cancelAnimation(clockMs);
   }, [clockMs, isForeground]);
 

@@ -18,7 +18,7 @@ import {
 } from '../../../config/theme';
 import type {Word} from '../../../content/words';
 import type {MatchUpSlot} from '../../../domain/games/matchUpLayout';
-import {getSquareAround} from '../../../domain/games/playAreaLayout';
+import {getSquareAround} from '../../../domain/geometry';
 import {AnswerMotion} from '../drag/AnswerMotion';
 import {getCardTone} from '../drag/getCardTone';
 

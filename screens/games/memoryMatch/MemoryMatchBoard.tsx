@@ -41,7 +41,7 @@ export function MemoryMatchBoard({
       layoutGrid(
         item.cards.length,
         {x: 0, y: 0, ...size},
-        {...CARD_SHAPE, gap, columnCounts: [2, item.cards.length / 2]},
+        {...CARD_SHAPE, gap, columnCounts: [2, countPairs(item)]},
       ),
     [gap, item, size],
   );

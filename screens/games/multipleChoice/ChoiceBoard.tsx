@@ -2,7 +2,7 @@ import {useState, type ReactElement, type ReactNode} from 'react';
 import {useScreenMetrics} from '../../../components/hooks/useScreenMetrics';
 import {useStableCallback} from '../../../components/hooks/useStableCallback';
 import type {EffectClipId} from '../../../content/clips';
-import type {Letter} from '../../../content/letters';
+import {isLetter, type Letter} from '../../../content/letters';
 import type {Word} from '../../../content/words';
 import {useSound} from '../../../contexts/SoundContext';
 import type {ChoiceItem} from '../../../domain/games/multipleChoice';
@@ -85,7 +85,7 @@ export function ChoiceBoard<Choice extends Letter | Word>({
         return (
           <ListenButton
             key={choice.contentId}
-            thaana={'glyph' in choice ? choice.nameThaana : choice.thaana}
+            thaana={isLetter(choice) ? choice.nameThaana : choice.thaana}
             clipId={choice.contentId}
             rect={centerRect({width: targetSize, height: targetSize}, area)}
             onSpeak={speakChoice}

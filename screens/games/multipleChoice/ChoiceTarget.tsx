@@ -6,7 +6,7 @@ import {getRectStyle} from '../../../components/getRectStyle';
 import {Sparkles} from '../../../components/motion/Sparkles';
 import {useFeedbackMotion} from '../../../components/motion/useFeedbackMotion';
 import {TapTarget} from '../../../components/TapTarget';
-import type {Letter} from '../../../content/letters';
+import {isLetter, type Letter} from '../../../content/letters';
 import type {Word} from '../../../content/words';
 import type {Rect} from '../../../domain/geometry';
 
@@ -53,7 +53,7 @@ function ChoiceTargetView<Choice extends Letter | Word>({
     <Animated.View style={[getRectStyle(rect), motionStyle]}>
       <TapTarget
         testID="choice"
-        label={'glyph' in choice ? choice.nameLatin : choice.thaana}
+        label={isLetter(choice) ? choice.nameLatin : choice.thaana}
         isSelected={isSelected}
         onPress={handlePress}
         style={styles.target}>

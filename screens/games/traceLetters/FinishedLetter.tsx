@@ -8,11 +8,11 @@ import {Sparkles} from '../../../components/motion/Sparkles';
 import {Picture} from '../../../components/Picture';
 import {COLORS, type Tone} from '../../../config/theme';
 import {getPathLength, resamplePath} from '../../../domain/games/fingerPath';
-import {getSquareAround} from '../../../domain/games/playAreaLayout';
 import type {TraceLayout} from '../../../domain/games/traceLayout';
 import {
   formatPathData,
   getDistance,
+  getSquareAround,
   type Point,
 } from '../../../domain/geometry';
 import {LineLayer} from '../drag/LineLayer';

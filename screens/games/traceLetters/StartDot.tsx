@@ -2,8 +2,7 @@ import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../../components/AppText';
 import {COLORS, RADII, TONES} from '../../../config/theme';
-import {getSquareAround} from '../../../domain/games/playAreaLayout';
-import type {Point} from '../../../domain/geometry';
+import {getSquareAround, type Point} from '../../../domain/geometry';
 import {AnswerMotion} from '../drag/AnswerMotion';
 
 interface StartDotProps {

@@ -1,22 +1,18 @@
 import {memo, useEffect, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Animated, {
-  Easing,
   Extrapolation,
   interpolate,
-  ReduceMotion,
   useAnimatedStyle,
   useSharedValue,
-  withRepeat,
-  withTiming,
   type SharedValue,
 } from 'react-native-reanimated';
 import {getRectStyle} from '../../../components/getRectStyle';
 import {IconBadge} from '../../../components/IconBadge';
+import {createEssentialLoop} from '../../../components/motion/createEssentialLoop';
 import {COLORS, RADII, TONES} from '../../../config/theme';
 import {getPathLength, resamplePath} from '../../../domain/games/fingerPath';
-import {getSquareAround} from '../../../domain/games/playAreaLayout';
-import type {Point} from '../../../domain/geometry';
+import {getSquareAround, type Point} from '../../../domain/geometry';
 
 const STEP_MS = 130;
 /** How many arrows are lit at a time. */
@@ -99,13 +95,8 @@ function TraceGuideView({stroke, arrowSize}: TraceGuideProps): ReactElement {
   const head = useSharedValue(1);
   useEffect(() => {
     const stepCount = arrowCount + TRAIL_LENGTH;
-    const timing = withTiming(stepCount, {
-      duration: stepCount * STEP_MS,
-      easing: Easing.linear,
-      reduceMotion: ReduceMotion.Never,
-    });
     head.set(1);
-    head.set(withRepeat(timing, -1, false, undefined, ReduceMotion.Never));
+    head.set(createEssentialLoop(stepCount, stepCount * STEP_MS));
   }, [arrowCount, head]);
 
   return (

@@ -10,7 +10,7 @@ import {Panel} from '../../../components/Panel';
 import {Picture} from '../../../components/Picture';
 import {ThaanaText} from '../../../components/ThaanaText';
 import {COLORS, RADII, SPACING, TONES} from '../../../config/theme';
-import type {Letter} from '../../../content/letters';
+import {isLetter, type Letter} from '../../../content/letters';
 import type {Word} from '../../../content/words';
 import {useSound} from '../../../contexts/SoundContext';
 import {useReportLayout} from './useReportLayout';
@@ -22,9 +22,8 @@ const MAX_THAANA_SCALE = 1.15;
 
 function PracticeButton({item}: {item: Letter | Word}): ReactElement {
   const sound = useSound();
-  const isLetter = 'glyph' in item;
-  const thaana = isLetter ? item.nameThaana : item.thaana;
-  const english = isLetter ? `letter ${item.nameLatin}` : item.english;
+  const thaana = isLetter(item) ? item.nameThaana : item.thaana;
+  const english = isLetter(item) ? `letter ${item.nameLatin}` : item.english;
   return (
     <CardButton
       label={`Hear ${english}`}
@@ -33,7 +32,7 @@ function PracticeButton({item}: {item: Letter | Word}): ReactElement {
       style={styles.cell}
       faceStyle={styles.face}>
       <View style={styles.thumbnail}>
-        {isLetter ? (
+        {isLetter(item) ? (
           <LetterGlyph
             letter={item}
             size={PICTURE_SIZE}
