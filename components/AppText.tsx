@@ -5,7 +5,7 @@ import {COLORS, FONTS} from '../config/theme';
 /** True on parent screens, whose text follows the system font size. */
 export const FontScalingContext = createContext(false);
 
-const MAX_FONT_SCALE = 2;
+export const MAX_FONT_SCALE = 2;
 
 // Baloo 2 has a 1.6 em line box, and iOS clips glyphs at a smaller lineHeight,
 // so headings take up less height through a negative margin.

@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
-import {COLORS, SPACING, TONES, type Tone} from '../config/theme';
+import {COLORS, OUTLINE, SPACING, TONES, type Tone} from '../config/theme';
 import {AppText} from './AppText';
 import {CardButton} from './CardButton';
 import {Icon, type IconName} from './Icon';
@@ -43,6 +43,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.sm,
   },
-  outline: {borderWidth: 1.5, borderColor: COLORS.border},
+  outline: OUTLINE,
   text: {flexShrink: 1},
 });

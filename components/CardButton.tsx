@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
+import {DISABLED_OPACITY} from '../config/theme';
 import {Card, type CardAppearance} from './Card';
 import {TapTarget, type ControlProps} from './TapTarget';
 
@@ -30,5 +31,5 @@ export function CardButton({
 
 const styles = StyleSheet.create({
   card: {flexGrow: 1, flexShrink: 1, pointerEvents: 'none'},
-  disabled: {opacity: 0.45},
+  disabled: {opacity: DISABLED_OPACITY},
 });

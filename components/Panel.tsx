@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View, type ViewProps} from 'react-native';
-import {COLORS, RADII, SPACING} from '../config/theme';
+import {COLORS, OUTLINE, RADII, SPACING} from '../config/theme';
 import {AppText} from './AppText';
 
 interface PanelProps extends ViewProps {
@@ -31,9 +31,8 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
     padding: SPACING.lg,
     borderRadius: RADII.md,
-    borderWidth: 1.5,
+    ...OUTLINE,
     borderBottomWidth: 5,
-    borderColor: COLORS.border,
     backgroundColor: COLORS.card,
   },
 });

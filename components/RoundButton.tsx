@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {COLORS, TONES, type Tone} from '../config/theme';
+import {COLORS, SMALL_EDGE_HEIGHT, TONES, type Tone} from '../config/theme';
 import {CardButton} from './CardButton';
 import {Icon, type IconName} from './Icon';
 import type {ControlProps} from './TapTarget';
@@ -24,7 +24,7 @@ export function RoundButton({
       {...controlProps}
       tone={tone}
       radius={size / 2}
-      edgeHeight={4}
+      edgeHeight={SMALL_EDGE_HEIGHT}
       style={[{width: size, height: size}, style]}>
       <Icon name={icon} size={Math.round(size * 0.52)} color={iconColor} />
     </CardButton>

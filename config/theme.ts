@@ -65,6 +65,12 @@ export const RADII = {sm: 14, md: 20, lg: 26, xl: 30, round: 999} as const;
 
 /** Height of the bottom edge that a card sinks into when pressed. */
 export const EDGE_HEIGHT = 6;
+export const SMALL_EDGE_HEIGHT = 4;
+
+/** Separates a white surface from the page. */
+export const OUTLINE = {borderWidth: 1.5, borderColor: COLORS.border} as const;
+
+export const DISABLED_OPACITY = 0.45;
 
 /** Scale of a pressed target that has no edge to sink into. */
 export const PRESSED_SCALE = 0.93;

@@ -2,11 +2,10 @@ import {
   createContext,
   useCallback,
   useMemo,
-  useRef,
-  useState,
   type PropsWithChildren,
   type ReactElement,
 } from 'react';
+import {useLatestState} from '../components/hooks/useLatestState';
 import {saveSettings, type Settings} from '../storage/settingsStore';
 import {useServices} from './ServicesContext';
 import {useRequiredContext} from './useRequiredContext';
@@ -26,17 +25,15 @@ export function SettingsProvider({
 }: PropsWithChildren<{initialSettings: Settings}>): ReactElement {
   const {keyValueStore} = useServices();
   const writeToStorage = useStorageWrite();
-  const [settings, setSettings] = useState(initialSettings);
-  const latestSettings = useRef(initialSettings);
+  const [settings, setSettings, getSettings] = useLatestState(initialSettings);
 
   const updateSettings = useCallback(
     (changes: Partial<Settings>): void => {
-      const nextSettings = {...latestSettings.current, ...changes};
-      latestSettings.current = nextSettings;
+      const nextSettings = {...getSettings(), ...changes};
       setSettings(nextSettings);
       writeToStorage(() => saveSettings(keyValueStore, nextSettings));
     },
-    [keyValueStore, writeToStorage],
+    [getSettings, keyValueStore, writeToStorage, setSettings],
   );
 
   const value = useMemo(

@@ -56,3 +56,15 @@ export function useMusic(isPlaying: boolean): void {
     [isPlaying, requestMusic],
   );
 }
+
+/** Speaks clipId on mount and when it changes; null is silent. Unmounting stops the speech. */
+export function useSpeech(clipId: string | null): void {
+  const {speak, stopSpeech} = useSound();
+  useEffect(() => {
+    if (clipId === null) {
+      return;
+    }
+    speak([clipId]);
+    return stopSpeech;
+  }, [clipId, speak, stopSpeech]);
+}

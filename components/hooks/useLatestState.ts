@@ -1,7 +1,7 @@
 import {useCallback, useRef, useState} from 'react';
 
 /**
- * useState with a getter that sees an update at once, for handlers of touches
+ * useState with a getter that sees an update at once, for handlers of events
  * that can arrive before the next render.
  */
 export function useLatestState<State>(

@@ -1,19 +1,19 @@
 import {useIsFocused} from '@react-navigation/native';
-import {useEffect, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {getRectStyle} from '../../components/getRectStyle';
 import {useScreenMetrics} from '../../components/hooks/useScreenMetrics';
 import {Logo} from '../../components/Logo';
 import {PhraseLabel} from '../../components/PhraseLabel';
 import {Picture} from '../../components/Picture';
-import {RoundButton} from '../../components/RoundButton';
 import {Scene} from '../../components/scenery/Scene';
 import {getPhraseClipId} from '../../content/clips';
 import {useChildren} from '../../contexts/ChildrenContext';
 import {useProgress} from '../../contexts/ProgressContext';
-import {useMusic, useSound} from '../../contexts/SoundContext';
+import {useMusic, useSpeech} from '../../contexts/SoundContext';
 import type {Child} from '../../domain/types';
 import type {ScreenProps} from '../routes';
+import {GateButton} from './GateButton';
 import {ChildList} from './picker/ChildList';
 import {EmptyPicker} from './picker/EmptyPicker';
 import {getPickerLayout} from './picker/getPickerLayout';
@@ -23,20 +23,13 @@ export function ChildPickerScreen({
 }: ScreenProps<'ChildPicker'>): ReactElement {
   const {children, selectChild} = useChildren();
   const {loadProgress} = useProgress();
-  const sound = useSound();
   const metrics = useScreenMetrics();
   const isFocused = useIsFocused();
   const hasChildren = children.length > 0;
+  const phraseId = hasChildren ? 'who-is-playing' : 'ask-grown-up';
 
   useMusic(isFocused);
-  useEffect(() => {
-    if (isFocused) {
-      sound.speak([
-        getPhraseClipId(hasChildren ? 'who-is-playing' : 'ask-grown-up'),
-      ]);
-      return sound.stopSpeech;
-    }
-  }, [hasChildren, isFocused, sound]);
+  useSpeech(isFocused ? getPhraseClipId(phraseId) : null);
 
   async function openHome(child: Child): Promise<void> {
     await loadProgress(child.id);
@@ -47,7 +40,7 @@ export function ChildPickerScreen({
     }
   }
 
-  const {insets, gap, targetSize} = metrics;
+  const {insets, gap} = metrics;
   const {
     titleArea,
     contentArea,
@@ -100,14 +93,7 @@ export function ChildPickerScreen({
           />
         )}
       </View>
-      <RoundButton
-        label="Grown-ups"
-        icon="lock"
-        size={targetSize}
-        style={[
-          styles.lock,
-          {top: insets.top + gap, right: insets.right + gap},
-        ]}
+      <GateButton
         onPress={() => navigation.navigate('Gate', {destination: 'ParentMenu'})}
       />
     </View>
@@ -120,5 +106,4 @@ const styles = StyleSheet.create({
   titleColumn: {justifyContent: 'space-between'},
   titleRow: {flexDirection: 'row'},
   mascot: {position: 'absolute', transform: [{scaleX: -1}]},
-  lock: {position: 'absolute'},
 });

@@ -10,6 +10,7 @@ import {useStableCallback} from '../../components/hooks/useStableCallback';
 import {Picture} from '../../components/Picture';
 import {Scene} from '../../components/scenery/Scene';
 import {StarCount} from '../../components/StarCount';
+import {SMALL_EDGE_HEIGHT} from '../../config/theme';
 import {useChildren} from '../../contexts/ChildrenContext';
 import {useProgress} from '../../contexts/ProgressContext';
 import {useSound} from '../../contexts/SoundContext';
@@ -62,7 +63,7 @@ export function HomeScreen({
         <CardButton
           label={`Stickers, ${formatCount(activeChild.stars, 'star')}`}
           radius={targetSize / 2}
-          edgeHeight={4}
+          edgeHeight={SMALL_EDGE_HEIGHT}
           style={{height: targetSize}}
           faceStyle={[
             styles.stickerButton,

@@ -1,11 +1,11 @@
-import {useEffect, useMemo, useState, type ReactElement} from 'react';
+import {useMemo, useState, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useScreenMetrics} from '../../components/hooks/useScreenMetrics';
 import {StarCount} from '../../components/StarCount';
 import {COLORS, RADII} from '../../config/theme';
 import type {Sticker} from '../../content/stickers';
 import {useChildren} from '../../contexts/ChildrenContext';
-import {useSound} from '../../contexts/SoundContext';
+import {useSound, useSpeech} from '../../contexts/SoundContext';
 import {findNextSticker, isUnlocked} from '../../domain/stickers';
 import type {ScreenProps} from '../routes';
 import {ChildHeader} from './ChildHeader';
@@ -24,10 +24,7 @@ export function StickerAlbumScreen({
   const layout = useMemo(() => getIslandLayout(metrics), [metrics]);
   const [selectedSticker, setSelectedSticker] = useState<Sticker | null>(null);
 
-  useEffect(() => {
-    sound.speak(['word-island']);
-    return sound.stopSpeech;
-  }, [sound]);
+  useSpeech('word-island');
 
   function selectSticker(sticker: Sticker, clipId: string): void {
     setSelectedSticker(sticker);

@@ -1,25 +1,24 @@
 import {useIsFocused, usePreventRemove} from '@react-navigation/native';
 import {noop} from 'es-toolkit/function';
-import {useEffect, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useScreenMetrics} from '../../components/hooks/useScreenMetrics';
 import {Icon} from '../../components/Icon';
 import {Bobbing} from '../../components/motion/Bobbing';
 import {PhraseLabel} from '../../components/PhraseLabel';
 import {Picture} from '../../components/Picture';
-import {RoundButton} from '../../components/RoundButton';
 import {Scene} from '../../components/scenery/Scene';
 import {TONES} from '../../config/theme';
 import {getPhraseClipId} from '../../content/clips';
-import {useSound} from '../../contexts/SoundContext';
+import {useSpeech} from '../../contexts/SoundContext';
 import type {ScreenProps} from '../routes';
+import {GateButton} from './GateButton';
 
 /** Distance of the waterline below the center of the picture, as a fraction of its size. */
 const DOLPHIN_WATERLINE_OFFSET = 0.22;
 
 export function TimeUpScreen({navigation}: ScreenProps<'Home'>): ReactElement {
   const {width, height, insets, isTablet, targetSize, gap} = useScreenMetrics();
-  const {speak, stopSpeech} = useSound();
   const isFocused = useIsFocused();
   const seaHeight = height * 0.44;
   const dolphinSize = Math.min(width * 0.72, height * 0.56);
@@ -27,13 +26,7 @@ export function TimeUpScreen({navigation}: ScreenProps<'Home'>): ReactElement {
   // Android back does nothing here.
   usePreventRemove(isFocused, noop);
 
-  useEffect(() => {
-    if (!isFocused) {
-      return;
-    }
-    speak([getPhraseClipId('time-to-rest')]);
-    return stopSpeech;
-  }, [isFocused, speak, stopSpeech]);
+  useSpeech(isFocused ? getPhraseClipId('time-to-rest') : null);
 
   return (
     <View style={styles.screen}>
@@ -66,15 +59,8 @@ export function TimeUpScreen({navigation}: ScreenProps<'Home'>): ReactElement {
           </View>
         </Bobbing>
       </View>
-      <RoundButton
-        label="Grown-ups"
-        icon="lock"
-        size={targetSize}
+      <GateButton
         onPress={() => navigation.navigate('Gate', {destination: 'AddTime'})}
-        style={[
-          styles.gateButton,
-          {top: insets.top + gap, right: insets.right + gap},
-        ]}
       />
     </View>
   );
@@ -86,5 +72,4 @@ const styles = StyleSheet.create({
   sea: {alignItems: 'center', justifyContent: 'center'},
   moonlight: {position: 'absolute'},
   sleepIcon: {position: 'absolute', top: '22%', left: '2%'},
-  gateButton: {position: 'absolute'},
 });

@@ -6,7 +6,7 @@ import {useScreenMetrics} from '../../components/hooks/useScreenMetrics';
 import {Icon, type IconName} from '../../components/Icon';
 import {IconBadge} from '../../components/IconBadge';
 import type {ControlProps} from '../../components/TapTarget';
-import {COLORS, SPACING, TONES, type Tone} from '../../config/theme';
+import {COLORS, OUTLINE, SPACING, TONES, type Tone} from '../../config/theme';
 
 interface ActionCardProps extends ControlProps {
   description: string;
@@ -57,6 +57,6 @@ export function ActionCard({
 const styles = StyleSheet.create({
   face: {flexDirection: 'row', gap: SPACING.md, padding: SPACING.md},
   tabletFace: {minHeight: 118, gap: SPACING.lg, paddingHorizontal: SPACING.xl},
-  outline: {borderWidth: 1.5, borderColor: COLORS.border},
+  outline: OUTLINE,
   text: {flex: 1},
 });

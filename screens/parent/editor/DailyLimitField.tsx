@@ -7,7 +7,14 @@ import {useAnnouncement} from '../../../components/hooks/useAnnouncement';
 import {useScreenMetrics} from '../../../components/hooks/useScreenMetrics';
 import {Panel} from '../../../components/Panel';
 import {RoundButton} from '../../../components/RoundButton';
-import {COLORS, RADII, SPACING, TONES} from '../../../config/theme';
+import {
+  COLORS,
+  OUTLINE,
+  RADII,
+  SMALL_EDGE_HEIGHT,
+  SPACING,
+  TONES,
+} from '../../../config/theme';
 import {
   DAILY_LIMIT_STEP_MIN,
   MAX_DAILY_LIMIT_MIN,
@@ -65,7 +72,7 @@ export function DailyLimitField({
             isSelected={presetMin === limitMin}
             tone={presetMin === limitMin ? TONES.teal : TONES.white}
             radius={RADII.sm}
-            edgeHeight={4}
+            edgeHeight={SMALL_EDGE_HEIGHT}
             onPress={() => field.onChange(presetMin)}
             style={styles.preset}
             faceStyle={[
@@ -95,8 +102,7 @@ const styles = StyleSheet.create({
   presetFace: {
     minHeight: 44,
     paddingHorizontal: SPACING.xs,
-    borderWidth: 1.5,
-    borderColor: COLORS.border,
+    ...OUTLINE,
   },
   selectedFace: {borderColor: TONES.teal.base},
 });

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {useController, type Control} from 'react-hook-form';
 import {StyleSheet, TextInput, View} from 'react-native';
-import {AppText} from '../../../components/AppText';
+import {AppText, MAX_FONT_SCALE} from '../../../components/AppText';
 import {useAnnouncement} from '../../../components/hooks/useAnnouncement';
 import {Panel} from '../../../components/Panel';
 import {COLORS, FONTS, RADII, SPACING, TONES} from '../../../config/theme';
@@ -31,7 +31,7 @@ export function NameField({
         autoCorrect={false}
         disableFullscreenUI
         returnKeyType="done"
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         style={[
           styles.input,
           containsThaana(field.value) && styles.thaanaInput,

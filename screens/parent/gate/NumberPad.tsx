@@ -4,7 +4,7 @@ import {AppText} from '../../../components/AppText';
 import {CardButton} from '../../../components/CardButton';
 import {useScreenMetrics} from '../../../components/hooks/useScreenMetrics';
 import {Icon} from '../../../components/Icon';
-import {COLORS, SPACING, TONES} from '../../../config/theme';
+import {OUTLINE, SPACING, TONES} from '../../../config/theme';
 import {MAX_ANSWER_DIGITS} from '../../../domain/gate';
 
 const DIGIT_ROWS = ['123', '456', '789'];
@@ -76,5 +76,5 @@ const styles = StyleSheet.create({
   pad: {flexGrow: 1},
   row: {flexGrow: 1, flexDirection: 'row', minHeight: 50},
   key: {flex: 1},
-  digitFace: {borderWidth: 1.5, borderColor: COLORS.border},
+  digitFace: OUTLINE,
 });

@@ -6,7 +6,7 @@ import {ChildName} from '../../../components/ChildName';
 import {useScreenMetrics} from '../../../components/hooks/useScreenMetrics';
 import {Icon} from '../../../components/Icon';
 import {StarCount} from '../../../components/StarCount';
-import {COLORS, SPACING, TONES} from '../../../config/theme';
+import {OUTLINE, SPACING, TONES} from '../../../config/theme';
 import type {Child} from '../../../domain/types';
 import {UsageSummary} from '../UsageSummary';
 
@@ -59,7 +59,7 @@ export function ChildCard({
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', gap: SPACING.sm},
   summary: {flex: 1},
-  face: {flexDirection: 'row', borderWidth: 1.5, borderColor: COLORS.border},
+  face: {flexDirection: 'row', ...OUTLINE},
   details: {flex: 1, gap: SPACING.xs},
   nameRow: {
     flexDirection: 'row',

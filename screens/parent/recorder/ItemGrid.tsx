@@ -7,8 +7,8 @@ import type {Topic} from '../../../content/topics';
 import {useRecordings} from '../../../contexts/RecordingsContext';
 import {ItemTile} from './ItemTile';
 import {
+  countRecordedItems,
   getTopicItems,
-  getUnrecordedItems,
   LETTERS_TOPIC,
   type RecordableItem,
 } from './recordableItems';
@@ -37,8 +37,7 @@ export function ItemGrid({
   const [gridWidth, setGridWidth] = useState(width);
 
   const items = getTopicItems(topic);
-  const customCount =
-    items.length - getUnrecordedItems(topic, recordings).length;
+  const recordedCount = countRecordedItems(topic, recordings);
   const minTileWidth =
     topic === LETTERS_TOPIC ? MIN_LETTER_TILE_WIDTH : MIN_WORD_TILE_WIDTH;
   const maxColumnCount = gridWidth / (minTileWidth * fontScale + TILE_GAP);
@@ -51,10 +50,10 @@ export function ItemGrid({
           {topic.title}
         </AppText>
         <AppText variant="caption">
-          {customCount} of {items.length} in your voice
+          {recordedCount} of {items.length} in your voice
         </AppText>
       </View>
-      <ProgressBar fraction={customCount / items.length} tone={TONES.green} />
+      <ProgressBar fraction={recordedCount / items.length} tone={TONES.green} />
       <View
         style={styles.grid}
         onLayout={event => setGridWidth(event.nativeEvent.layout.width)}>

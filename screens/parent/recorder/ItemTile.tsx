@@ -3,7 +3,7 @@ import {StyleSheet} from 'react-native';
 import {AppText} from '../../../components/AppText';
 import {CardButton} from '../../../components/CardButton';
 import {ThaanaText} from '../../../components/ThaanaText';
-import {COLORS, TONES} from '../../../config/theme';
+import {COLORS, SMALL_EDGE_HEIGHT, TONES} from '../../../config/theme';
 import {ItemArtwork} from './ItemArtwork';
 import type {RecordableItem} from './recordableItems';
 import {VoiceTag} from './VoiceTag';
@@ -33,7 +33,7 @@ export function ItemTile({
       isSelected={isSelected}
       onPress={onPress}
       tone={isSelected ? selectedTone : TONES.white}
-      edgeHeight={4}
+      edgeHeight={SMALL_EDGE_HEIGHT}
       style={styles.tile}
       faceStyle={[styles.face, isSelected && {borderColor: item.tone.edge}]}>
       <ItemArtwork item={item} size={50} />

@@ -9,10 +9,10 @@ import {RADII, SPACING, TONES} from '../../../config/theme';
 import type {Topic} from '../../../content/topics';
 import {useRecordings} from '../../../contexts/RecordingsContext';
 import {
+  countRecordedItems,
   getInitialItem,
   getNextTopic,
   getTopicItems,
-  getUnrecordedItems,
   LETTERS_TOPIC,
   type RecordableItem,
 } from './recordableItems';
@@ -30,13 +30,13 @@ export function TopicFinish({topic, onSelect}: TopicFinishProps): ReactElement {
   const pictureSize = useScreenMetrics().height * PICTURE_HEIGHT_RATIO;
   const nextTopic = getNextTopic(topic);
   const itemCount = getTopicItems(topic).length;
-  const customCount = itemCount - getUnrecordedItems(topic, recordings).length;
-  const isComplete = customCount === itemCount;
+  const recordedCount = countRecordedItems(topic, recordings);
+  const isComplete = recordedCount === itemCount;
   const tone = isComplete ? TONES.green : TONES.blue;
   const noun = topic === LETTERS_TOPIC ? 'letters' : 'words';
   const title = isComplete
     ? `All ${itemCount} ${noun} are in your voice`
-    : `${customCount} of ${itemCount} ${noun} recorded`;
+    : `${recordedCount} of ${itemCount} ${noun} recorded`;
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(title);

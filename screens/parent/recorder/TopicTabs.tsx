@@ -5,7 +5,13 @@ import {CardButton} from '../../../components/CardButton';
 import {useScreenMetrics} from '../../../components/hooks/useScreenMetrics';
 import {usePageMargin} from '../../../components/ParentPage';
 import {Picture} from '../../../components/Picture';
-import {COLORS, RADII, SPACING, TONES} from '../../../config/theme';
+import {
+  COLORS,
+  RADII,
+  SMALL_EDGE_HEIGHT,
+  SPACING,
+  TONES,
+} from '../../../config/theme';
 import type {Topic} from '../../../content/topics';
 import {RECORDABLE_TOPICS} from './recordableItems';
 
@@ -50,7 +56,7 @@ export function TopicTabs({
             onPress={() => onSelect(topic)}
             tone={topic === selectedTopic ? TONES.teal : TONES.white}
             radius={RADII.lg}
-            edgeHeight={4}
+            edgeHeight={SMALL_EDGE_HEIGHT}
             faceStyle={styles.face}>
             <Picture imageId={topic.imageId} size={isTablet ? 28 : 22} />
             <AppText

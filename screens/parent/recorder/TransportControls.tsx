@@ -2,7 +2,7 @@ import type {ComponentProps, ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../../components/AppText';
 import {RoundButton} from '../../../components/RoundButton';
-import {SPACING, TONES} from '../../../config/theme';
+import {DISABLED_OPACITY, SPACING, TONES} from '../../../config/theme';
 import type {Recorder} from './useRecorder';
 
 const RECORD_BUTTON_SIZE = 78;
@@ -74,5 +74,5 @@ export function TransportControls({
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'flex-end'},
   control: {flex: 1, alignItems: 'center', gap: SPACING.xs},
-  disabledCaption: {opacity: 0.45},
+  disabledCaption: {opacity: DISABLED_OPACITY},
 });

@@ -60,6 +60,14 @@ export function getUnrecordedItems(
   return getTopicItems(topic).filter(item => !recordings.has(item.contentId));
 }
 
+export function countRecordedItems(
+  topic: Topic,
+  recordings: ReadonlyMap<string, Recording>,
+): number {
+  return getTopicItems(topic).filter(item => recordings.has(item.contentId))
+    .length;
+}
+
 /** Returns the first item without a recording, so that a parent can resume. */
 export function getInitialItem(
   topic: Topic,

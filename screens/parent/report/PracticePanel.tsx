@@ -65,12 +65,7 @@ export function PracticePanel({
   const sound = useSound();
   const columnCount = useReportLayout().isColumnWide ? 2 : 1;
 
-  useEffect(
-    () => () => {
-      sound.stopSpeech();
-    },
-    [sound],
-  );
+  useEffect(() => sound.stopSpeech, [sound]);
 
   return (
     <Panel title="Practise together">
