@@ -8,17 +8,17 @@ interface RoundButtonProps extends ControlProps {
   icon: IconName;
   size: number;
   tone?: Tone;
-  iconColor?: string;
 }
 
 export function RoundButton({
   icon,
   size,
   tone = TONES.white,
-  iconColor = tone === TONES.white ? TONES.pink.text : COLORS.textOnTone,
   style,
   ...controlProps
 }: RoundButtonProps): ReactElement {
+  const iconColor = tone === TONES.white ? TONES.pink.text : COLORS.textOnTone;
+
   return (
     <CardButton
       {...controlProps}

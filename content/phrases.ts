@@ -2,7 +2,7 @@ import phraseRows from './generated/phrases.json';
 
 export type PhraseId = keyof typeof phraseRows;
 
-export interface Phrase {
+interface Phrase {
   english: string;
   thaana: string;
 }

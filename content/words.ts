@@ -2,7 +2,7 @@ import pictureConflicts from './generated/pictureConflicts.json';
 import wordRows from './generated/words.json';
 import {getFirstLetterIndex} from './orthography';
 
-export type WordCategory = 'object' | 'number' | 'colour' | 'shape';
+type WordCategory = 'object' | 'number' | 'colour' | 'shape';
 
 export interface Word {
   id: string;

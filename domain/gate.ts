@@ -5,13 +5,13 @@ export const MAX_WRONG_ANSWERS = 3;
 export const LOCKOUT_MS = 30_000;
 export const MAX_ANSWER_DIGITS = 3;
 
-export interface GateQuestion {
+interface GateQuestion {
   /** For example "seven times eight". */
   text: string;
   answer: number;
 }
 
-export interface GateState {
+interface GateState {
   gateWrongCount: number;
   /** ISO 8601, UTC. */
   gateLockedUntil: string | null;

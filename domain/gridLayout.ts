@@ -2,7 +2,7 @@ import {maxBy} from 'es-toolkit/array';
 import {range} from 'es-toolkit/math';
 import {centerRect, type Rect, type Size} from './geometry';
 
-export interface GridOptions {
+interface GridOptions {
   gap: number;
   /** Column counts to choose from. By default, any. */
   columnCounts?: readonly number[];

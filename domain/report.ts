@@ -34,7 +34,7 @@ export interface ResultGroup {
   results: RoundResult[];
 }
 
-export interface ReportRecords {
+interface ReportRecords {
   progress: ChildProgress;
   usage: readonly DailyUsage[];
   /** Newest first. */

@@ -13,7 +13,7 @@ import {SPRING} from '../../config/theme';
 const SHAKE_OFFSETS = [-11, 10, -7, 4, 0];
 const SHAKE_STEP_MS = 65;
 
-export interface FeedbackMotion {
+interface FeedbackMotion {
   /** Style for the Animated.View that moves. */
   motionStyle: AnimatedStyle<ViewStyle>;
   /** The motion of a wrong answer. */

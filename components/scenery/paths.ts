@@ -1,4 +1,4 @@
-import {range} from 'es-toolkit';
+import {range} from 'es-toolkit/math';
 import type {Point, Size} from '../../domain/geometry';
 import {MIN_GROUND_HEIGHT} from './spriteLayout';
 import type {Band} from './types';

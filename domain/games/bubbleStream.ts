@@ -18,7 +18,7 @@ const SPEED_SMOOTHING_MS = 120;
 /** Keeps a long frame from making the bubbles jump. */
 const MAX_FRAME_MS = 100;
 
-export interface StreamMotion {
+interface StreamMotion {
   offset: number;
   speedPerSec: number;
 }

@@ -1,7 +1,7 @@
 import {getDistance, type Point} from '../geometry';
 
 /** A touch that stays this close to where it landed is a tap or a resting palm. */
-export const TAP_RADIUS = 16;
+const TAP_RADIUS = 16;
 export const MAX_PATH_POINT_COUNT = 500;
 const MIN_POINT_SPACING = 3;
 

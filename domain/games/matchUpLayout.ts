@@ -78,7 +78,7 @@ export function layoutMatchUpBoard(
   return {pairs, knobSize, bounds: {x: 0, y: 0, ...boardSize}};
 }
 
-export interface MatchUpEndpoint {
+interface MatchUpEndpoint {
   pair: MatchUpPair;
   slotName: 'pictureSlot' | 'wordSlot';
 }

@@ -15,7 +15,7 @@ export interface MemoryItem {
   cards: readonly MemoryCard[];
 }
 
-export interface MemoryState {
+interface MemoryState {
   /** Face up without a match: none, the first card of a turn, or a mismatch. */
   openCards: readonly MemoryCard[];
   matchedWords: readonly Word[];

@@ -11,7 +11,7 @@ const MIN_STROKE_COVERAGE = 0.8;
 const MIN_FINGER_PATH_COVERAGE = 0.75;
 const FINGER_SAMPLE_COUNT = 100;
 
-export type StrokeVerdict = 'passed' | 'failed' | 'ignored';
+type StrokeVerdict = 'passed' | 'failed' | 'ignored';
 
 /** Returns untraced letters in alphabet order, then traced ones in candidate order. */
 export function generateTraceRound(

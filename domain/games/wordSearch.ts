@@ -28,7 +28,7 @@ export interface WordSearchItem {
   hiddenWords: readonly WordRun[];
 }
 
-export type RunVerdict =
+type RunVerdict =
   {type: 'found'; word: Word} | {type: 'wrong'} | {type: 'ignored'};
 
 /** In reading order. */

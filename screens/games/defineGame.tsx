@@ -23,7 +23,7 @@ export interface BoardCallbacks {
   onActivity: () => void;
 }
 
-export interface CommonBoardProps extends BoardCallbacks {
+interface CommonBoardProps extends BoardCallbacks {
   /** The area that the board fills. It changes when the device rotates. */
   size: Size;
   isLocked: boolean;

@@ -9,7 +9,7 @@ const MIN_SCREEN_HEIGHT_WITH_GROUND = 700;
 const GROUND_HEIGHT_RATIO = 0.125;
 const SLIM_PROGRESS_HEIGHT = 24;
 
-export interface GameMetrics {
+interface GameMetrics {
   /** The row that holds the Home button, the progress dots and the replay button. */
   topBar: Rect;
   progressHeight: number;

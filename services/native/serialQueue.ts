@@ -1,3 +1,5 @@
+import {noop} from 'es-toolkit/function';
+
 type Enqueue = <Result>(task: () => Promise<Result>) => Promise<Result>;
 
 /** Returns a function that starts each task after the previous one settles. */
@@ -7,7 +9,7 @@ export function createSerialQueue(): Enqueue {
   return task => {
     const result = tail.then(task);
     // The caller receives the rejection through result.
-    tail = result.catch(() => {});
+    tail = result.catch(noop);
     return result;
   };
 }

@@ -8,7 +8,7 @@ import {
   type SpeechPlayer,
 } from './speechPlayer';
 
-export interface SoundConditions {
+interface SoundConditions {
   sfxOn: boolean;
   musicOn: boolean;
   isForeground: boolean;

@@ -12,6 +12,7 @@ import {
   type FilledSlots,
 } from '../../../domain/games/buildWord';
 import {layoutBuildWord} from '../../../domain/games/buildWordLayout';
+import type {Point, Rect} from '../../../domain/geometry';
 import type {BoardProps} from '../defineGame';
 import {HintHand} from '../HintHand';
 import {ListenButton} from '../ListenButton';
@@ -20,7 +21,6 @@ import {Jetty} from './Jetty';
 import {SyllableTile, type TileOutcome} from './SyllableTile';
 import {useBlending} from './useBlending';
 import {useDhoniOffset} from './useDhoniOffset';
-import type {Point, Rect} from '../../../domain/geometry';
 
 /** Returns a point near the tile's left edge, where the hand does not cover the syllable. */
 function getHintPoint({x, y, width, height}: Rect): Point {

@@ -1,24 +1,13 @@
-import {useMemo, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {CardButton} from '../../../components/CardButton';
 import {getRectStyle} from '../../../components/getRectStyle';
 import {useScreenMetrics} from '../../../components/hooks/useScreenMetrics';
 import {Icon, type IconName} from '../../../components/Icon';
 import {ThaanaText} from '../../../components/ThaanaText';
 import {COLORS, type Tone} from '../../../config/theme';
-import {splitRows} from '../../../domain/boardLayout';
-import type {Rect, Size} from '../../../domain/geometry';
+import type {Rect} from '../../../domain/geometry';
 import {layoutGrid} from '../../../domain/gridLayout';
 import {getTapPath, HintHand} from '../HintHand';
-
-/** Divides the board between a page's content and its row of controls. */
-export function usePageAreas(size: Size): [content: Rect, controls: Rect] {
-  const {gap, targetSize} = useScreenMetrics();
-  const rowHeight = targetSize * 1.35;
-  return useMemo(
-    () => splitRows({x: 0, y: 0, ...size}, 1 - rowHeight / size.height, gap),
-    [gap, rowHeight, size],
-  );
-}
 
 interface Control {
   label: string;

@@ -15,7 +15,8 @@ import {getFiliSyllables} from '../../../domain/games/learnLetters';
 import type {Rect, Size} from '../../../domain/geometry';
 import {layoutGrid} from '../../../domain/gridLayout';
 import type {BoardCallbacks} from '../defineGame';
-import {ControlRow, usePageAreas} from './ControlRow';
+import {ControlRow} from './ControlRow';
+import {usePageAreas} from './usePageAreas';
 
 interface FiliTileProps {
   syllable: string;

@@ -10,8 +10,9 @@ import {getFiliSyllables} from '../../../domain/games/learnLetters';
 import type {Size} from '../../../domain/geometry';
 import {layoutGrid} from '../../../domain/gridLayout';
 import {LetterNameCard, PictureWordCard} from '../LetterCards';
-import {ControlRow, usePageAreas} from './ControlRow';
+import {ControlRow} from './ControlRow';
 import {SwipeArea} from './SwipeArea';
+import {usePageAreas} from './usePageAreas';
 
 interface LetterPageProps {
   letter: Letter;
