@@ -146,7 +146,7 @@ function TileArtView({
   );
 }
 
-/** The still life on a game's tile. */
+/** The illustration on a game's tile. */
 export const TileArt = memo(TileArtView);
 
 const styles = StyleSheet.create({

@@ -1,6 +1,6 @@
 import {getWord, type Word} from './words';
 
-// A stored avatarId is a 1-based position in this list: never reorder it.
+// A stored avatarId is a 1-based index into this list: never reorder it.
 const AVATAR_WORD_IDS = [
   'turtle',
   'octopus',

@@ -1,4 +1,4 @@
-/** The paint of each colour word, keyed by word id. */
+/** The hex value of each colour word, keyed by word id. */
 export const COLOUR_VALUES: Readonly<Record<string, string>> = {
   red: '#E82A2A',
   blue: '#1F6FEB',

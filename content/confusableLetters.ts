@@ -20,7 +20,7 @@ const SOUND_GROUPS = [
   ['noonu', 'gnaviyani'],
 ];
 
-function shareGroup(
+function areInSameGroup(
   groups: string[][],
   first: Letter,
   second: Letter,
@@ -32,9 +32,9 @@ function shareGroup(
 }
 
 export function haveSimilarShape(first: Letter, second: Letter): boolean {
-  return shareGroup(SHAPE_GROUPS, first, second);
+  return areInSameGroup(SHAPE_GROUPS, first, second);
 }
 
 export function haveSimilarSound(first: Letter, second: Letter): boolean {
-  return shareGroup(SOUND_GROUPS, first, second);
+  return areInSameGroup(SOUND_GROUPS, first, second);
 }

@@ -32,18 +32,18 @@ export function ParentAccessProvider({
   children,
 }: PropsWithChildren): ReactElement {
   const [isUnlocked, setIsUnlocked] = useState(false);
-  const exemptUntilMs = useRef(-Infinity);
+  const exemptUntilMsRef = useRef(-Infinity);
 
   const unlock = useCallback((): void => setIsUnlocked(true), []);
   const lock = useCallback((): void => setIsUnlocked(false), []);
 
   const keepUnlockedDuring = useCallback(
     async <Result,>(task: () => Promise<Result>): Promise<Result> => {
-      exemptUntilMs.current = Infinity;
+      exemptUntilMsRef.current = Infinity;
       try {
         return await task();
       } finally {
-        exemptUntilMs.current = performance.now() + EXEMPTION_GRACE_MS;
+        exemptUntilMsRef.current = performance.now() + EXEMPTION_GRACE_MS;
       }
     },
     [],
@@ -55,7 +55,7 @@ export function ParentAccessProvider({
     const subscription = AppState.addEventListener('change', appState => {
       if (appState === 'background') {
         returnDeadlineMs = Date.now() + EXEMPT_BACKGROUND_TIMEOUT_MS;
-        if (performance.now() > exemptUntilMs.current) {
+        if (performance.now() > exemptUntilMsRef.current) {
           lock();
         }
       } else if (appState === 'active') {

@@ -51,7 +51,7 @@ export function RecordingsProvider({
   children,
 }: RecordingsProviderProps): ReactElement {
   const {audio, database} = useServices();
-  const writeStorage = useStorageWrite();
+  const runWrite = useStorageWrite();
   const [rows, setRows] = useState(initialRecordings);
 
   useEffect(() => {
@@ -66,7 +66,7 @@ export function RecordingsProvider({
       contentId: string,
       replacement: Recording | null,
     ): Promise<boolean> {
-      const isSaved = await writeStorage(() =>
+      const isSaved = await runWrite(() =>
         replacement
           ? saveRecording(database, replacement)
           : deleteRecording(database, contentId),
@@ -93,7 +93,7 @@ export function RecordingsProvider({
         replaceRecording(recording.contentId, recording),
       removeRecording: contentId => replaceRecording(contentId, null),
     };
-  }, [audio, database, rows, writeStorage]);
+  }, [audio, database, rows, runWrite]);
 
   return <RecordingsContext value={value}>{children}</RecordingsContext>;
 }

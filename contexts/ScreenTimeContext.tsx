@@ -42,27 +42,27 @@ export function ScreenTimeProvider({
   children,
 }: PropsWithChildren<{initialUsage: readonly DailyUsage[]}>): ReactElement {
   const {database} = useServices();
-  const writeToStorage = useStorageWrite();
+  const runWrite = useStorageWrite();
   const isForeground = useIsForeground();
   const [cache] = useState(() => new UsageCache(database, initialUsage));
-  const hasReportedFailure = useRef(false);
+  const hasReportedFailureRef = useRef(false);
 
   // Consecutive failures show one toast, not one for each SAVE_INTERVAL_MS.
   const saveChildUsage = useCallback(
     (childId: string): void => {
-      writeToStorage(async () => {
+      runWrite(async () => {
         try {
           await cache.flush(childId);
-          hasReportedFailure.current = false;
+          hasReportedFailureRef.current = false;
         } catch (error) {
-          if (!hasReportedFailure.current) {
-            hasReportedFailure.current = true;
+          if (!hasReportedFailureRef.current) {
+            hasReportedFailureRef.current = true;
             throw error;
           }
         }
       });
     },
-    [cache, writeToStorage],
+    [cache, runWrite],
   );
 
   useEffect(() => {

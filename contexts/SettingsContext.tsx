@@ -13,7 +13,7 @@ import {useStorageWrite} from './useStorageWrite';
 
 interface SettingsContextValue {
   settings: Settings;
-  /** Takes effect at once, and holds from memory when the write fails. */
+  /** Takes effect at once, and stays in effect until restart when the write fails. */
   updateSettings(changes: Partial<Settings>): void;
 }
 
@@ -24,16 +24,16 @@ export function SettingsProvider({
   children,
 }: PropsWithChildren<{initialSettings: Settings}>): ReactElement {
   const {keyValueStore} = useServices();
-  const writeToStorage = useStorageWrite();
+  const runWrite = useStorageWrite();
   const [settings, setSettings, getSettings] = useLatestState(initialSettings);
 
   const updateSettings = useCallback(
     (changes: Partial<Settings>): void => {
       const nextSettings = {...getSettings(), ...changes};
       setSettings(nextSettings);
-      writeToStorage(() => saveSettings(keyValueStore, nextSettings));
+      runWrite(() => saveSettings(keyValueStore, nextSettings));
     },
-    [getSettings, keyValueStore, writeToStorage, setSettings],
+    [getSettings, keyValueStore, runWrite, setSettings],
   );
 
   const value = useMemo(

@@ -29,8 +29,8 @@ interface DemoRound {
   accuracy: number;
 }
 
-function listNextLetters(doneIndexes: ReadonlySet<number>): Letter[] {
-  return LETTERS.filter(letter => !doneIndexes.has(letter.index)).slice(
+function listNextLetters(completedIndexes: ReadonlySet<number>): Letter[] {
+  return LETTERS.filter(letter => !completedIndexes.has(letter.index)).slice(
     0,
     ITEMS_PER_ROUND,
   );

@@ -10,11 +10,14 @@ const CONCEPT_GAME_IDS: GameId[] = ['count', 'colours', 'shapes'];
 
 /** Reading games join the playlist once this many letters have been seen. */
 const READING_LETTER_COUNT = 10;
-/** With this many seen letters untraced, tracing comes last, where it holds up no other game. */
+/** With this many seen letters untraced, tracing comes last, where it blocks no other game. */
 const MAX_UNTRACED_COUNT = 5;
 
-/** Picks one of the two games that the child has played least. */
-function pickGame(gameIds: readonly GameId[], progress: ChildProgress): GameId {
+/** Selects one of the two games that the child has played least. */
+function selectGame(
+  gameIds: readonly GameId[],
+  progress: ChildProgress,
+): GameId {
   const games = shuffle(gameIds).map(gameId =>
     getGameProgress(progress, gameId),
   );
@@ -22,7 +25,7 @@ function pickGame(gameIds: readonly GameId[], progress: ChildProgress): GameId {
   return sample(games.slice(0, 2)).gameId;
 }
 
-/** Returns 3 or 4 games: meet letters, trace them, then use them. */
+/** Returns 3 or 4 games: new letters, tracing, then practice. */
 export function createPlaylist(progress: ChildProgress): GameId[] {
   const seenCount = progress.seenLetterIndexes.size;
   const tracedCount = progress.tracedLetterIndexes.size;
@@ -31,18 +34,18 @@ export function createPlaylist(progress: ChildProgress): GameId[] {
       ? [...WORD_GAME_IDS, ...READING_GAME_IDS]
       : WORD_GAME_IDS;
 
-  const letterGameId = pickGame(LETTER_GAME_IDS, progress);
+  const letterGameId = selectGame(LETTER_GAME_IDS, progress);
   const playlist: GameId[] =
     seenCount < LETTERS.length
       ? [
           'learn-letters',
           letterGameId,
-          pickGame([...wordGameIds, ...CONCEPT_GAME_IDS], progress),
+          selectGame([...wordGameIds, ...CONCEPT_GAME_IDS], progress),
         ]
       : [
           letterGameId,
-          pickGame(wordGameIds, progress),
-          pickGame(CONCEPT_GAME_IDS, progress),
+          selectGame(wordGameIds, progress),
+          selectGame(CONCEPT_GAME_IDS, progress),
         ];
   if (tracedCount < LETTERS.length) {
     const isTracingOverdue = seenCount - tracedCount >= MAX_UNTRACED_COUNT;

@@ -87,7 +87,7 @@ function addFirstAnswer(
 ): readonly FirstAnswer[] {
   const {contentId, isCorrect} = answer;
   if (state.firstAnswers.some(first => first.contentId === contentId)) {
-    // Later trial and error shows that a right first answer was luck.
+    // Later trial and error shows that a right first answer was a guess.
     return state.firstAnswers.map(first =>
       first.contentId === contentId && first.isCorrect && answer.isAssisted
         ? {...first, isAssisted: true}
@@ -127,6 +127,7 @@ function applyAnswer(state: RoundState, answer: Answer): RoundState {
   };
 }
 
+/** The only phase in which each action is accepted. */
 const PHASE_BY_ACTION_TYPE: Record<RoundAction['type'], RoundPhase> = {
   unlockInput: 'entering',
   submitAnswer: 'playing',

@@ -1,7 +1,7 @@
 import type {Rect, Size} from '../../domain/geometry';
 import type {Cluster, SceneDefinition} from './types';
 
-/** A lower ground strip holds no sprites. */
+/** A ground strip below this height has no sprites. */
 export const MIN_GROUND_HEIGHT = 48;
 
 /** Sprites stop growing with a strip that is too narrow to hold them. */
@@ -21,7 +21,7 @@ const SKY_ASPECT_RATIO = 1.8;
 const SKY_GAP_WIDTH = 0.09;
 const SKY_CENTERS = [0.165, 0.835];
 
-interface PlacedImage extends Rect {
+interface PositionedImage extends Rect {
   imageId: string;
 }
 
@@ -33,14 +33,14 @@ function getClusterWidth({sprites}: Cluster, stripHeight: number): number {
 }
 
 /**
- * Places the clusters that fit in the ground strip, right of the mascot. A
+ * Positions the clusters that fit in the ground strip, right of the mascot. A
  * cluster that is wider than the strip continues past the right screen edge.
  */
 export function layOutGroundSprites(
   clusters: readonly Cluster[],
   screen: Size,
   groundHeight: number,
-): PlacedImage[] {
+): PositionedImage[] {
   if (groundHeight < MIN_GROUND_HEIGHT) {
     return [];
   }
@@ -49,7 +49,7 @@ export function layOutGroundSprites(
     screen.width / MIN_STRIP_ASPECT_RATIO,
   );
   const startX = groundHeight + MASCOT_MARGIN * stripHeight;
-  const images: PlacedImage[] = [];
+  const images: PositionedImage[] = [];
   let maxRightX = Infinity;
   for (const cluster of clusters) {
     const width = getClusterWidth(cluster, stripHeight);
@@ -76,7 +76,7 @@ export function layOutHorizonSprites(
   {horizonSprite}: SceneDefinition,
   screen: Size,
   groundHeight: number,
-): PlacedImage[] {
+): PositionedImage[] {
   if (!horizonSprite) {
     return [];
   }
@@ -92,7 +92,7 @@ export function layOutSkyImages(
   {skyImageIds = [], hasOpenSky}: SceneDefinition,
   topBar: Rect,
   isTablet: boolean,
-): PlacedImage[] {
+): PositionedImage[] {
   // On a phone, the controls or the board fill the top bar.
   if (!hasOpenSky && !isTablet) {
     return [];

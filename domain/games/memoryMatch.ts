@@ -104,7 +104,7 @@ export function flipCard(
   }
   return {
     state: flippedState,
-    // A forgotten position costs a star, but says nothing about the word.
+    // A forgotten position counts as wrong, but not in the word's history.
     answer: isGuess
       ? undefined
       : {contentId, isCorrect: false, isAssisted: true},

@@ -81,12 +81,18 @@ function hasBlockedLine(grid: Grid): boolean {
 
 /** Returns every right-to-left and downward run of cellCount cells. */
 function listRuns(cellCount: number): Run[] {
-  return LINE_INDEXES.flatMap(line =>
-    range(GRID_SIZE - cellCount + 1).flatMap(first => {
-      const last = first + cellCount - 1;
+  return LINE_INDEXES.flatMap(lineIndex =>
+    range(GRID_SIZE - cellCount + 1).flatMap(firstIndex => {
+      const lastIndex = firstIndex + cellCount - 1;
       return [
-        {start: {row: line, column: first}, end: {row: line, column: last}},
-        {start: {row: first, column: line}, end: {row: last, column: line}},
+        {
+          start: {row: lineIndex, column: firstIndex},
+          end: {row: lineIndex, column: lastIndex},
+        },
+        {
+          start: {row: firstIndex, column: lineIndex},
+          end: {row: lastIndex, column: lineIndex},
+        },
       ];
     }),
   );

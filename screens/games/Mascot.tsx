@@ -15,7 +15,7 @@ const MIN_SIZE = 72;
 function MascotView({jumpCount}: {jumpCount: number}): ReactElement {
   const {topBar, groundHeight} = useGameMetrics();
   const size = Math.max(MIN_SIZE, groundHeight * 0.86);
-  // Without a ground strip, the dolphin waits below the edge of the screen.
+  // Without a ground strip, the idle position is below the edge of the screen.
   const bottom = groundHeight >= size ? (groundHeight - size) / 2 : -size;
   const jumpHeight = size * 0.8 - bottom;
 

@@ -66,7 +66,7 @@ export interface Game extends GameOptions {
   createRound: (progress: ChildProgress, difficulty: Difficulty) => RoundItem[];
 }
 
-/** Binds a generator to its board, so that GameScreen needs no item type. */
+/** Binds a generator to its board, so that GameRound needs no item type. */
 export function defineGame<Candidate extends Letter | Word, Item>({
   pool,
   generateRound,

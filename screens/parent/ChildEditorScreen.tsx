@@ -29,7 +29,7 @@ export function ChildEditorScreen({
   const [isClosing, setIsClosing] = useState(false);
   const {form, hasUnsavedChanges} = useChildForm(child, isClosing);
   const scrollRef = useRef<ScrollView>(null);
-  const hasStartedWrite = useRef(false);
+  const hasStartedWriteRef = useRef(false);
 
   usePreventRemove(hasUnsavedChanges, () =>
     requestConfirmation({
@@ -50,14 +50,14 @@ export function ChildEditorScreen({
   }, [isClosing, navigation]);
 
   async function writeAndClose(write: () => Promise<boolean>): Promise<void> {
-    if (hasStartedWrite.current) {
+    if (hasStartedWriteRef.current) {
       return;
     }
-    hasStartedWrite.current = true;
+    hasStartedWriteRef.current = true;
     if (await write()) {
       setIsClosing(true);
     } else {
-      hasStartedWrite.current = false;
+      hasStartedWriteRef.current = false;
     }
   }
 

@@ -36,6 +36,7 @@ export function ParentMenuScreen({
     recordings.size === 0;
   const hasAddedChild = children.length > initialChildCount;
 
+  // Reopens an editor that was unmounted with unsaved changes when the gate locked.
   useEffect(() => {
     if (draftRef.current) {
       navigation.navigate('ChildEditor', {childId: draftRef.current.childId});

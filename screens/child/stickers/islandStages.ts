@@ -15,6 +15,7 @@ export interface IslandStage extends Size {
   stickers: Record<StickerId, Point & {size: number}>;
 }
 
+// Prettier would split each sprite row over seven lines.
 // prettier-ignore
 export const LANDSCAPE_STAGE: IslandStage = {
   width: 1000,
@@ -70,6 +71,7 @@ export const LANDSCAPE_STAGE: IslandStage = {
   },
 };
 
+// Prettier would split each sprite row over seven lines.
 // prettier-ignore
 export const PORTRAIT_STAGE: IslandStage = {
   width: 600,

@@ -1,4 +1,4 @@
-/** Artwork colours of the dhoni, the jetty and the crates. */
+/** Artwork colours of the dhoni and the jetty. */
 export const PALETTE = {
   darkWood: '#7A4A28',
   woodShade: '#96501F',

@@ -22,7 +22,7 @@ import {RewardStars} from './RewardStars';
 const DESIGN_SIZE = {width: 560, height: 690};
 /** Holds three buttons of the minimum size. */
 const MIN_WIDTH = 296;
-/** The buttons are where the answers were, so they wait until the stars have landed. */
+/** The buttons appear where the choices were, so they ignore input until every star is shown. */
 const INPUT_LOCK_MS = 1100;
 
 export interface RewardActions {

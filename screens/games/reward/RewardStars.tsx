@@ -19,7 +19,7 @@ interface RewardStarsProps {
   size: number;
 }
 
-/** Three sockets, in which the earned stars land one by one from the right. */
+/** Three grey stars, which the earned stars cover one by one from the right. */
 export function RewardStars({
   starsEarned,
   size,

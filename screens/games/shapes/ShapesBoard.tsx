@@ -9,7 +9,7 @@ import {PictureChoiceBoard} from '../multipleChoice/PictureChoiceBoard';
 import {SleepingShape} from './SleepingShape';
 
 export function ShapesBoard(props: BoardProps<ChoiceItem<Word>>): ReactElement {
-  // All shapes of an item share one random tone, so that colour is no clue.
+  // All shapes of an item share one random tone, so that colour reveals no answer.
   const [tone] = useState(() => sample(TONE_CYCLE));
   const renderShape = useCallback(
     (faceProps: ChoiceFaceProps<Word>) => (

@@ -21,7 +21,7 @@ const TRAIL_LENGTH = 7;
 interface GuideArrowProps {
   index: number;
   /** The index of the arrow that is lighting up, as a continuous value. */
-  head: SharedValue<number>;
+  headIndex: SharedValue<number>;
   start: Point;
   end: Point;
   size: number;
@@ -29,7 +29,7 @@ interface GuideArrowProps {
 
 function GuideArrow({
   index,
-  head,
+  headIndex,
   start,
   end,
   size,
@@ -37,7 +37,7 @@ function GuideArrow({
   const rotate = `${Math.atan2(end.y - start.y, end.x - start.x)}rad`;
   const animatedStyle = useAnimatedStyle(() => {
     const scale = interpolate(
-      head.get() - index,
+      headIndex.get() - index,
       [0, 1, TRAIL_LENGTH - 1, TRAIL_LENGTH],
       [0, 1, 0.6, 0],
       Extrapolation.CLAMP,
@@ -58,15 +58,15 @@ function GuideArrow({
 }
 
 interface StartPulseProps {
-  head: SharedValue<number>;
+  headIndex: SharedValue<number>;
   center: Point;
   size: number;
 }
 
 /** Spreads from under the start dot. It is all that shows for a stroke that is only a dot. */
-function StartPulse({head, center, size}: StartPulseProps): ReactElement {
+function StartPulse({headIndex, center, size}: StartPulseProps): ReactElement {
   const animatedStyle = useAnimatedStyle(() => {
-    const progress = Math.min(1, head.get() / TRAIL_LENGTH);
+    const progress = Math.min(1, headIndex.get() / TRAIL_LENGTH);
     return {
       opacity: 1 - progress * progress,
       transform: [{scale: 1 + 1.4 * progress}],
@@ -92,21 +92,21 @@ function TraceGuideView({stroke, arrowSize}: TraceGuideProps): ReactElement {
   const arrowCount = Math.ceil(getPathLength(stroke) / arrowSize);
   const points = resamplePath(stroke, arrowCount + 1);
 
-  const head = useSharedValue(1);
+  const headIndex = useSharedValue(1);
   useEffect(() => {
     const stepCount = arrowCount + TRAIL_LENGTH;
-    head.set(1);
-    head.set(createEssentialLoop(stepCount, stepCount * STEP_MS));
-  }, [arrowCount, head]);
+    headIndex.set(1);
+    headIndex.set(createEssentialLoop(stepCount, stepCount * STEP_MS));
+  }, [arrowCount, headIndex]);
 
   return (
     <View testID="trace-guide" style={StyleSheet.absoluteFill}>
-      <StartPulse head={head} center={stroke[0]} size={arrowSize} />
+      <StartPulse headIndex={headIndex} center={stroke[0]} size={arrowSize} />
       {points.slice(1).map((end, index) => (
         <GuideArrow
           key={index}
           index={index}
-          head={head}
+          headIndex={headIndex}
           start={points[index]}
           end={end}
           size={arrowSize}

@@ -14,7 +14,7 @@ async function deleteAudioFiles(audio: AudioService): Promise<void> {
 export function useDeleteAllData(): () => void {
   const {audio, database, keyValueStore} = useServices();
   const {settings} = useSettings();
-  const writeToStorage = useStorageWrite();
+  const runWrite = useStorageWrite();
   const reloadApp = useReloadApp();
 
   async function deleteAllData(): Promise<void> {
@@ -30,5 +30,5 @@ export function useDeleteAllData(): () => void {
     await deleteAudioFiles(audio).finally(reloadApp);
   }
 
-  return () => writeToStorage(deleteAllData);
+  return () => runWrite(deleteAllData);
 }
