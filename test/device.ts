@@ -56,10 +56,21 @@ export function pressButton(name) {
   return pressElement(screen.getByRole('button', {name}));
 }
 
+/** Presses each element in order, with no render between the presses. */
+export async function pressInOneFrame(elements) {
+  await act(async () => elements.forEach(element => fireEvent.press(element)));
+  await advanceTime(0);
+}
+
+export function pressButtonTwiceInOneFrame(name) {
+  const button = screen.getByRole('button', {name});
+  return pressInOneFrame([button, button]);
+}
+
 /** Taps one position twice. The first tap brings the second button under it. */
 export async function doubleTap(firstName, secondName, intervalMs = 200) {
   const event = {nativeEvent: {pageX: 100, pageY: 100}};
-  // The filter outlives a test, so a distant tap replaces the one it remembers.
+  // The filter's last tap persists between tests, so a distant tap overwrites it.
   acceptTap('distant control', {x: 1000, y: 1000});
   await pressElement(screen.getByRole('button', {name: firstName}), event);
   await advanceTime(intervalMs);

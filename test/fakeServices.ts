@@ -1,3 +1,4 @@
+import {delay} from 'es-toolkit/promise';
 import {createFakeAudio} from './fakeAudio';
 import {createFakeDatabase} from './fakeDatabase';
 
@@ -48,5 +49,14 @@ export async function createFakeServices() {
     keyValueStore: createFakeKeyValueStore(),
     audio: createFakeAudio(),
     microphonePermission: createFakeMicrophonePermission(),
+  };
+}
+
+/** Delays every call of service[methodName] by latencyMs. */
+export function addLatency(service, methodName, latencyMs) {
+  const originalMethod = service[methodName];
+  service[methodName] = async (...args) => {
+    await delay(latencyMs);
+    return originalMethod(...args);
   };
 }

@@ -25,7 +25,7 @@ export function createAnsweredRound(contentIds, answerOverrides = {}) {
   });
 }
 
-/** Ten rounds span three due reviews, which is what mastery takes. */
+/** Ten rounds span three due reviews, which mastery requires. */
 export function createMasteringRounds(contentIds) {
   return Array(10).fill(createAnsweredRound(contentIds));
 }

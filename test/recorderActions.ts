@@ -5,6 +5,10 @@ import {advanceTime, pressButton, pressElement} from './device';
 import {passGate} from './parentActions';
 import {renderApp} from './renderApp';
 
+export const SAVED_PATH = 'letter-haa.m4a';
+/** The filePath of the first draft that a test records. */
+export const DRAFT_PATH = 'recording-1.m4a';
+
 /** Stores a row and a file, named <contentId>.m4a, for each contentId. */
 export async function insertRecordings({audio, database}, contentIds) {
   await openDatabase(database);
@@ -34,6 +38,13 @@ export async function renderRecorder({recordedIds = [], ...options} = {}) {
   await passGate();
   await pressButton('Voice recordings');
   services.audio.clearPlayed();
+  return services;
+}
+
+/** Opens the recorder on haa, whose recording is at SAVED_PATH. */
+export async function renderRecordedLetter() {
+  const services = await renderRecorder({recordedIds: ['letter-haa']});
+  await pressButton('Haa, custom');
   return services;
 }
 

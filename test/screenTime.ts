@@ -1,19 +1,12 @@
 import {act, screen} from '@testing-library/react-native';
-import {getLocalDate} from '../domain/dates';
-import {saveUsage} from '../storage/usageRepository';
 import {renderHome} from './childActions';
+import {saveUsageToday} from './storageFixtures';
 
 /** Picks Aisha, who has a 5-minute limit and has played for usedSec today. */
 export function renderWithUsage(usedSec) {
   return renderHome({
     child: {dailyLimitMin: 5},
-    prepare: ({database}) =>
-      saveUsage(database, {
-        childId: 'child-1',
-        date: getLocalDate(),
-        usedSec,
-        bonusMin: 0,
-      }),
+    prepare: ({database}) => saveUsageToday(database, {usedSec}),
   });
 }
 

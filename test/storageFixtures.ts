@@ -1,3 +1,4 @@
+import {getLocalDate} from '../domain/dates';
 import {insertChild} from '../storage/childRepository';
 import {saveLetterSeen} from '../storage/letterProgressRepository';
 import {openDatabase} from '../storage/openDatabase';
@@ -58,6 +59,23 @@ export async function saveRounds(database, childId, rounds) {
   for (const round of rounds) {
     await saveCompletedRound(database, childId, round);
   }
+}
+
+export function saveUsageToday(
+  database,
+  {childId = 'child-1', usedSec, bonusMin = 0},
+) {
+  return saveUsage(database, {
+    childId,
+    date: getLocalDate(),
+    usedSec,
+    bonusMin,
+  });
+}
+
+/** Returns {correct, wrong} for each saved round. */
+export function listAnswerCounts(database) {
+  return database.query('SELECT correct, wrong FROM round_result');
 }
 
 /** Makes SQLite abort each statement that causes event, such as 'UPDATE ON child'. */

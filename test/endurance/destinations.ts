@@ -8,7 +8,7 @@ import {finishRound} from './gameActions';
 import {EXIT_LABELS} from './invariants';
 
 // These functions start on any screen and use only its controls, so they throw
-// if random input has led to a dead end.
+// if random input has led to a screen with no exit.
 
 const MAX_EXIT_COUNT = 8;
 const LOCKOUT_SEC = 30;
@@ -20,7 +20,7 @@ function waitSeconds(session, durationSec) {
   );
 }
 
-async function pressInTurn(session, labels) {
+async function pressLabels(session, labels) {
   for (const label of labels) {
     await session.press(label);
   }
@@ -49,7 +49,7 @@ async function leaveScreen(session) {
   }
 }
 
-async function returnTo(session, ...screenNames) {
+async function returnToScreen(session, ...screenNames) {
   for (let count = 0; !screenNames.includes(session.screen.name); count += 1) {
     if (count === MAX_EXIT_COUNT) {
       throw new Error(`${screenNames[0]} not reached after ${count} exits`);
@@ -59,13 +59,13 @@ async function returnTo(session, ...screenNames) {
 }
 
 async function openParentScreen(session, ...labels) {
-  await returnTo(session, 'Grown-ups', 'Picker');
+  await returnToScreen(session, 'Grown-ups', 'Picker');
   if (session.screen.name !== 'Grown-ups') {
     await passGate(session);
     // An unsaved draft opens the editor.
-    await returnTo(session, 'Grown-ups');
+    await returnToScreen(session, 'Grown-ups');
   }
-  await pressInTurn(session, labels);
+  await pressLabels(session, labels);
 }
 
 /** Adds a child with a 5-minute limit, and returns the child's unique name. */
@@ -83,7 +83,7 @@ async function pickChildName(session) {
 }
 
 async function openHome(session, name) {
-  await returnTo(session, 'Picker');
+  await returnToScreen(session, 'Picker');
   await session.press(name);
   if (session.screen.name === 'Time to rest') {
     await passGate(session);
@@ -92,7 +92,7 @@ async function openHome(session, name) {
 }
 
 async function openFromHome(session, label) {
-  await returnTo(session, 'Home', 'Picker');
+  await returnToScreen(session, 'Home', 'Picker');
   if (session.screen.name !== 'Home') {
     await openHome(session, await pickChildName(session));
   }
@@ -137,7 +137,7 @@ async function openRecorderWithDraft(session, ...labels) {
   await session.wait(400);
   await session.press('Record');
   await session.wait(400);
-  await pressInTurn(session, ['Stop', ...labels]);
+  await pressLabels(session, ['Stop', ...labels]);
 }
 
 /** One function for each state from which a series of random actions starts. */

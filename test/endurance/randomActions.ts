@@ -4,6 +4,7 @@ import {random, randomInt, range, sumBy} from 'es-toolkit/math';
 import {getByGestureTestId} from 'react-native-gesture-handler/jest-utils';
 import {pressAndroidBack, resizeWindow, setAppState} from '../device';
 import {restartApp} from '../renderApp';
+import {DEVICES} from '../screenSizes';
 import {cancelTouch, dragAlong, liftTouch, PALM_ID, pressTouch} from '../touch';
 import {advanceRound, finishRound} from './gameActions';
 import {EXIT_LABELS} from './invariants';
@@ -14,13 +15,6 @@ const WAIT_DURATIONS_MS = [100, 300, 300, 400, 400, 1000, 1000, 1500, 5000];
 const IDLE_DURATION_MS = 16_000;
 /** A background this soon after Record counts as the microphone dialog. */
 const MICROPHONE_EXEMPTION_MS = 1600;
-const WINDOW_SIZES = [
-  [1180, 820],
-  [820, 1180],
-  [390, 844],
-  [844, 390],
-  [320, 568],
-];
 const TYPED_NAMES = ['', ' ', 'Ali', ' ޢާއިޝާ ', "O'Neil", '🐬', 'x'.repeat(21)];
 const DRAG_TEST_IDS = ['trace-canvas', 'match-picture', 'word-search-cell'];
 
@@ -114,7 +108,7 @@ function pressBack(session) {
   return session.sendInput('Android back', pressAndroidBack);
 }
 
-function waitBriefly(session) {
+function waitRandomDuration(session) {
   return session.wait(sample(WAIT_DURATIONS_MS));
 }
 
@@ -122,8 +116,8 @@ function waitUntilIdle(session) {
   return session.wait(IDLE_DURATION_MS);
 }
 
-function rotateDevice(session) {
-  const [width, height] = sample(WINDOW_SIZES);
+function resizeToRandomDevice(session) {
+  const {width, height} = sample(DEVICES);
   return session.sendInput(`resize to ${width} x ${height}`, () =>
     resizeWindow({width, height}),
   );
@@ -138,7 +132,7 @@ function changeClock(session) {
 
 async function interruptApp(session) {
   await session.sendInput('inactive', () => setAppState('inactive'));
-  await waitBriefly(session);
+  await waitRandomDuration(session);
   await session.sendInput('active', () => setAppState('active'));
 }
 
@@ -149,7 +143,7 @@ async function switchApps(session) {
   await session.sendInput('background', () => setAppState('background'), {
     mayBeUnlocked: false,
   });
-  await sample([waitBriefly, changeClock])(session);
+  await sample([waitRandomDuration, changeClock])(session);
   await session.sendInput('active', () => setAppState('active'));
 }
 
@@ -164,10 +158,10 @@ const ACTIONS = [
   {weight: 12, perform: tapTwice},
   {weight: 12, perform: tapTwiceInOneFrame},
   {weight: 24, perform: tapWithTwoFingers},
-  {weight: 24, perform: waitBriefly},
+  {weight: 24, perform: waitRandomDuration},
   {weight: 1, perform: waitUntilIdle},
   {weight: 4, perform: pressBack},
-  {weight: 3, perform: rotateDevice},
+  {weight: 3, perform: resizeToRandomDevice},
   {weight: 3, perform: changeClock},
   {weight: 2, perform: interruptApp},
   {weight: 3, perform: switchApps},

@@ -25,7 +25,7 @@ export function getNextTile() {
   return listUnplacedTiles().find(fitsNextSlot);
 }
 
-export function getWrongTile() {
+function getWrongTile() {
   return listUnplacedTiles().find(tile => !fitsNextSlot(tile));
 }
 

@@ -23,6 +23,14 @@ export function listBubbles({isTarget}) {
     );
 }
 
+export function listBubbleStyles() {
+  return screen.getAllByTestId('bubble').map(getAnimatedStyle);
+}
+
+export function getLowestBubbleY() {
+  return listBubbleStyles()[8].transform[1].translateY;
+}
+
 /** Sends a touch-down to each bubble, with no render in between. */
 export async function touchBubbles(...bubbles) {
   await act(async () =>
