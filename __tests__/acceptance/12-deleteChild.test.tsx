@@ -39,6 +39,7 @@ describe('12. Delete child', () => {
   });
 
   test("leaves the other child's records unchanged", () => {
+    expect(siblingRows).not.toEqual([]);
     expect(listChildRows(database, 'zaan')).toEqual(siblingRows);
   });
 });

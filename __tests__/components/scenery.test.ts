@@ -55,7 +55,7 @@ describe.each([
   },
 );
 
-test('a ground strip under 48 pt holds no sprites', () => {
+test('a ground strip under 48 pt has no sprites', () => {
   expect(
     layOutGroundSprites(
       SCENES.reef.groundClusters,
@@ -83,7 +83,7 @@ test('the horizon crosses the base of the horizon sprite', () => {
   expect((500 - island.y) / island.height).toBeCloseTo(0.9, 1);
 });
 
-test('the top bar of a phone holds no sky pictures', () => {
+test('the top bar of a phone has no sky pictures', () => {
   expect(
     layOutSkyImages(SCENES.lagoon, {
       x: 0,
@@ -94,7 +94,7 @@ test('the top bar of a phone holds no sky pictures', () => {
   ).toEqual([]);
 });
 
-test('the top bar of a tablet holds a sky picture in each gap', () => {
+test('the top bar of a tablet has a sky picture in each gap', () => {
   expect(
     layOutSkyImages(
       SCENES.lagoon,

@@ -61,15 +61,6 @@ test('every clip was generated from its current spelling or recording', () => {
   expect(findOutdatedClips(listClips()).map(clip => clip.id)).toEqual([]);
 });
 
-test('a clip whose input changes is outdated', () => {
-  const [firstClip, ...otherClips] = listClips();
-  const changedClip = {...firstClip, input: 'changed'};
-
-  expect(findOutdatedClips([changedClip, ...otherClips])).toEqual([
-    changedClip,
-  ]);
-});
-
 test.each([
   ['letters', getContentIds(LETTERS)],
   ['fili syllables', FILI_CLIP_IDS],

@@ -2,19 +2,7 @@ import {LETTERS} from '../../content/letters';
 import {WORDS} from '../../content/words';
 import {ITEM_TRANSITION_MS, renderGame} from '../../test/childActions';
 import {advanceTime, pressButton} from '../../test/device';
-import {buildWordDriver} from '../../test/gameDrivers/buildWord';
-import {letterBubblesDriver} from '../../test/gameDrivers/letterBubbles';
-import {matchUpDriver} from '../../test/gameDrivers/matchUp';
-import {memoryMatchDriver} from '../../test/gameDrivers/memoryMatch';
-import {
-  coloursDriver,
-  countDriver,
-  findWordDriver,
-  firstLetterDriver,
-  shapesDriver,
-} from '../../test/gameDrivers/multipleChoice';
-import {traceLettersDriver} from '../../test/gameDrivers/traceLetters';
-import {wordSearchDriver} from '../../test/gameDrivers/wordSearch';
+import {GAME_DRIVERS} from '../../test/gameDrivers';
 import {insertRecordings, listSavedFilePaths} from '../../test/recorderActions';
 import {renderApp} from '../../test/renderApp';
 
@@ -26,20 +14,13 @@ function renderGameWithRecordings(gameId, contentIds) {
   });
 }
 
-test.each([
-  ['learn-letters', {answerCorrectly: () => pressButton('haa')}],
-  ['find-word', findWordDriver],
-  ['first-letter', firstLetterDriver],
-  ['count', countDriver],
-  ['memory-match', memoryMatchDriver],
-  ['build-word', buildWordDriver],
-  ['letter-bubbles', letterBubblesDriver],
-  ['colours', coloursDriver],
-  ['trace-letters', traceLettersDriver],
-  ['match-up', matchUpDriver],
-  ['word-search', wordSearchDriver],
-  ['shapes', shapesDriver],
-])(
+// Unlike the default learn-letters driver, this one leaves the letter card open.
+const DRIVERS = {
+  ...GAME_DRIVERS,
+  'learn-letters': {answerCorrectly: () => pressButton('haa')},
+};
+
+test.each(Object.entries(DRIVERS))(
   "%s speaks letters and words in the parent's voice only",
   async (gameId, driver) => {
     const {audio} = await renderGameWithRecordings(gameId, CONTENT_IDS);

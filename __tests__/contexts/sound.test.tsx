@@ -10,7 +10,7 @@ import {
   findWordDriver,
   getPromptWord,
 } from '../../test/gameDrivers/multipleChoice';
-import {passGate, toggleSwitch} from '../../test/parentActions';
+import {openSettings, passGate, toggleSwitch} from '../../test/parentActions';
 import {renderApp} from '../../test/renderApp';
 
 const MUSIC = {clipId: 'music'};
@@ -23,8 +23,7 @@ async function renderReward() {
 
 async function renderHomeWithSettingOff(switchName) {
   const services = await renderApp({children: [{name: 'Aisha'}]});
-  await passGate();
-  await pressButton('Settings');
+  await openSettings();
   await toggleSwitch(switchName);
   await pressButton('Back');
   await pressButton('Back');

@@ -6,8 +6,11 @@ import {
   splitAtMidnight,
 } from '../../domain/allowance';
 
-const dailyLimits = fc.integer({min: 1, max: 24}).map(step => step * 5);
-const usages = fc.record({usedSec: fc.nat(4 * 3600), bonusMin: fc.nat(90)});
+const dailyLimitArbitrary = fc.integer({min: 1, max: 24}).map(step => step * 5);
+const usageArbitrary = fc.record({
+  usedSec: fc.nat(4 * 3600),
+  bonusMin: fc.nat(90),
+});
 
 describe('getMinutesLeft', () => {
   test.each([
@@ -31,7 +34,7 @@ describe('getMinutesLeft', () => {
 
   test('is 0 exactly when the whole allowance is used', () => {
     fc.assert(
-      fc.property(dailyLimits, usages, (limitMin, usage) => {
+      fc.property(dailyLimitArbitrary, usageArbitrary, (limitMin, usage) => {
         const isUsedUp = usage.usedSec >= (limitMin + usage.bonusMin) * 60;
 
         expect(getMinutesLeft(limitMin, usage) === 0).toBe(isUsedUp);
@@ -48,8 +51,8 @@ describe('getIncreasedBonusMin', () => {
   test('raises the minutes left by exactly extraMin', () => {
     fc.assert(
       fc.property(
-        dailyLimits,
-        usages,
+        dailyLimitArbitrary,
+        usageArbitrary,
         fc.constantFrom(10, 30),
         (limitMin, usage, extraMin) => {
           const bonusMin = getIncreasedBonusMin(limitMin, usage, extraMin);

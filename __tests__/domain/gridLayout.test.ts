@@ -1,6 +1,6 @@
 import fc from 'fast-check';
-import {containsPoint, insetRect} from '../../domain/geometry';
 import {layoutGrid} from '../../domain/gridLayout';
+import {listRectsOutside} from '../../test/layoutChecks';
 
 test('orders cells from right to left and centers the last row', () => {
   const cells = layoutGrid(3, {x: 0, y: 0, width: 210, height: 210}, {gap: 10});
@@ -21,20 +21,13 @@ test('keeps every cell inside the bounds', () => {
       side,
       (cellCount, width, height) => {
         const bounds = {x: 5, y: 9, width, height};
-        const corners = layoutGrid(cellCount, bounds, {
+        const cells = layoutGrid(cellCount, bounds, {
           gap: 8,
           minAspectRatio: 0.7,
           maxAspectRatio: 2,
-        }).flatMap(cell => [
-          cell,
-          {x: cell.x + cell.width, y: cell.y + cell.height},
-        ]);
+        });
 
-        expect(
-          corners.filter(
-            corner => !containsPoint(insetRect(bounds, -0.001), corner),
-          ),
-        ).toEqual([]);
+        expect(listRectsOutside(cells, bounds)).toEqual([]);
       },
     ),
   );

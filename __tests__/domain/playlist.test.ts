@@ -15,7 +15,7 @@ function createPlaylists(progress) {
   return range(50).map(() => createPlaylist(progress));
 }
 
-test('has a new child meet letters, trace them and use them', () => {
+test('gives a new child 3 letter games and then a word game', () => {
   expect(createPlaylist(createLetterProgress(0, 0))).toEqual([
     'learn-letters',
     'trace-letters',

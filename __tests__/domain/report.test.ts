@@ -104,7 +104,7 @@ describe('practice items', () => {
     expect(listPracticeIds([createMissedRound('word-removed')])).toEqual([]);
   });
 
-  test('number at most 6', () => {
+  test('are limited to 6', () => {
     expect(
       listPracticeIds([
         createMissedRound(...WORDS.map(word => word.contentId)),

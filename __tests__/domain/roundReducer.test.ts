@@ -47,7 +47,7 @@ test.each([
     [{type: 'completeItem'}, createMiss('a')],
     0,
   ],
-])('counts %s', (_name, actions, expectedWrongCount) => {
+])('computes wrongCount for %s', (_name, actions, expectedWrongCount) => {
   expect(applyActions(...actions).wrongCount).toBe(expectedWrongCount);
 });
 

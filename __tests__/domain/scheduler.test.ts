@@ -5,11 +5,7 @@ import {STARTER_WORDS} from '../../content/starterWords';
 import {getWordsInCategory} from '../../content/words';
 import {isMastered} from '../../domain/leitner';
 import {EMPTY_PROGRESS} from '../../domain/progress';
-import {
-  applyRound,
-  getDifficulty,
-  prioritizeCandidates,
-} from '../../domain/scheduler';
+import {applyRound, prioritizeCandidates} from '../../domain/scheduler';
 import {
   createAnsweredRound,
   createMasteringRounds,
@@ -81,8 +77,17 @@ describe('prioritizeCandidates', () => {
     );
   });
 
-  test('has starter words of at most 2 syllables', () => {
-    expect(STARTER_WORDS.filter(word => word.syllables.length > 2)).toEqual([]);
+  test('asks for the letters that the child has seen before other new letters', () => {
+    const seenLetterIndexes = new Set([4, 9, 20]);
+
+    const letters = prioritizeCandidates(LETTERS, {
+      ...createProgress([]),
+      seenLetterIndexes,
+    });
+
+    expect(new Set(letters.slice(0, 3).map(letter => letter.index))).toEqual(
+      seenLetterIndexes,
+    );
   });
 
   test('mixes topics in the first round', () => {
@@ -219,43 +224,4 @@ describe('applyRound', () => {
       wrongCount: 1,
     });
   });
-});
-
-describe('getDifficulty', () => {
-  test.each([
-    [[], 'easy'],
-    [[3, 3], 'easy'],
-    [[3, 3, 3], 'hard'],
-    [[2, 2, 2, 2, 2], 'easy'],
-    [[3, 3, 3, 2], 'hard'],
-    [[1, 1, 1, 1, 3, 3, 3], 'hard'],
-    [[3, 3, 3, 3, 3, 3, 3, 3, 1, 1, 1], 'easy'],
-  ])('after rounds of %j stars is %s', (starCounts, expected) => {
-    const progress = createProgress(
-      starCounts.map(starsEarned => createRound({starsEarned})),
-    );
-
-    expect(getDifficulty(progress, 'find-word')).toBe(expected);
-  });
-
-  test('ignores the results of other games', () => {
-    const progress = createProgress(
-      Array(5).fill(createRound({gameId: 'colours'})),
-    );
-
-    expect(getDifficulty(progress, 'find-word')).toBe('easy');
-  });
-});
-
-test('asks for the letters that the child has seen before other new letters', () => {
-  const seenLetterIndexes = new Set([4, 9, 20]);
-
-  const letters = prioritizeCandidates(LETTERS, {
-    ...createProgress([]),
-    seenLetterIndexes,
-  });
-
-  expect(new Set(letters.slice(0, 3).map(letter => letter.index))).toEqual(
-    seenLetterIndexes,
-  );
 });

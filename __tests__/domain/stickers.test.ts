@@ -17,9 +17,7 @@ test.each([
   (starCount, expectedProgress) => {
     const sticker = findNextSticker(starCount);
 
-    expect(sticker && getUnlockProgress(sticker, starCount)).toBe(
-      expectedProgress,
-    );
+    expect(getUnlockProgress(sticker, starCount)).toBe(expectedProgress);
   },
 );
 

@@ -5,7 +5,7 @@ import {readScreen} from '../../test/endurance/readScreen';
 import {GAME_DRIVERS} from '../../test/gameDrivers';
 import {advanceSeconds} from '../../test/screenTime';
 
-/** Their round is one item, so the reward follows it. */
+/** A round of these games has one item, so the reward follows the first item. */
 const SINGLE_ITEM_GAME_IDS = [
   'learn-letters',
   'memory-match',
@@ -26,7 +26,7 @@ describe.each([
   {description: 'never ends', failure: {hangPlayback: true}, timeoutSec: 11},
 ])('when playback $description', ({failure, timeoutSec}) => {
   test.each(GAME_IDS)(
-    `%s goes on within ${timeoutSec} s of a completed item`,
+    `%s continues within ${timeoutSec} s of a completed item`,
     async gameId => {
       await renderGame(gameId, {
         prepare: ({audio}) => Object.assign(audio, failure),

@@ -1,14 +1,8 @@
 import {screen} from '@testing-library/react-native';
-import {pressButton} from '../../test/device';
-import {passGate, toggleSwitch} from '../../test/parentActions';
+import {openSettings, toggleSwitch} from '../../test/parentActions';
 import {renderApp, restartApp} from '../../test/renderApp';
 
 let services;
-
-async function openSettings() {
-  await passGate();
-  await pressButton('Settings');
-}
 
 beforeEach(async () => {
   services = await renderApp({

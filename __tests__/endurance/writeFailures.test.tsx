@@ -1,8 +1,6 @@
 import {screen} from '@testing-library/react-native';
 import {WRITE_FAILED_MESSAGE} from '../../contexts/useStorageWrite';
-import {getLocalDate} from '../../domain/dates';
 import {saveCompletedRound} from '../../storage/saveCompletedRound';
-import {saveUsage} from '../../storage/usageRepository';
 import {ITEM_TRANSITION_MS, openGame} from '../../test/childActions';
 import {advanceTime, pressButton} from '../../test/device';
 import {reduceFrameRate} from '../../test/endurance/animationFrames';
@@ -12,7 +10,11 @@ import {passGate, toggleSwitch, typeName} from '../../test/parentActions';
 import {createAnsweredRound} from '../../test/progressFixtures';
 import {insertRecordings, recordDraft} from '../../test/recorderActions';
 import {renderApp, restartApp} from '../../test/renderApp';
-import {dumpTables, injectStatementFailure} from '../../test/storageFixtures';
+import {
+  dumpTables,
+  injectStatementFailure,
+  saveUsageToday,
+} from '../../test/storageFixtures';
 
 /** Aisha has 3 stars and no limit. Zaan has no time left. Haa is recorded. */
 function renderFamily() {
@@ -24,12 +26,7 @@ function renderFamily() {
         'child-1',
         createAnsweredRound(['word-fish']),
       );
-      await saveUsage(database, {
-        childId: 'child-2',
-        date: getLocalDate(),
-        usedSec: 300,
-        bonusMin: 0,
-      });
+      await saveUsageToday(database, {childId: 'child-2', usedSec: 300});
       await insertRecordings({audio, database}, ['letter-haa']);
     },
   });
@@ -58,28 +55,28 @@ const WRITES = [
   {
     write: 'the first visit to a game',
     injectFailure: createStatementFailure('INSERT ON game_progress'),
-    path: ['Aisha'],
+    buttonNames: ['Aisha'],
     perform: () => openGame('shapes'),
     expected: {name: 'Game', board: {isLocked: false}},
   },
   {
     write: 'a seen letter',
     injectFailure: createStatementFailure('INSERT ON letter_progress'),
-    path: ['Aisha', 'Learn the letters'],
+    buttonNames: ['Aisha', 'Learn the letters'],
     perform: () => pressButton('haa'),
     expected: {labels: expect.arrayContaining(['Next letter'])},
   },
   {
     write: 'a traced letter',
     injectFailure: createStatementFailure('INSERT ON letter_progress'),
-    path: ['Aisha', 'Trace the letters'],
+    buttonNames: ['Aisha', 'Trace the letters'],
     perform: GAME_DRIVERS['trace-letters'].answerCorrectly,
     expected: {testIds: expect.arrayContaining(['finished-letter'])},
   },
   {
     write: 'a round',
     injectFailure: createStatementFailure('INSERT ON answer_history'),
-    path: ['Aisha', 'Word search'],
+    buttonNames: ['Aisha', 'Word search'],
     async perform() {
       while (!readScreen().board.isRoundComplete) {
         await GAME_DRIVERS['word-search'].answerCorrectly();
@@ -91,7 +88,7 @@ const WRITES = [
   {
     write: 'the time used',
     injectFailure: createStatementFailure('INSERT ON daily_usage'),
-    path: ['Aisha'],
+    buttonNames: ['Aisha'],
     async perform() {
       await advanceTime(1000);
       await pressButton('Back');
@@ -101,49 +98,49 @@ const WRITES = [
   {
     write: 'the gate state',
     injectFailure: failKeyValueWrites,
-    path: [],
+    buttonNames: [],
     perform: passGate,
     expected: {name: 'Grown-ups'},
   },
   {
     write: 'bonus minutes',
     injectFailure: createStatementFailure('INSERT ON daily_usage'),
-    path: ['Zaan', 'Grown-ups'],
+    buttonNames: ['Zaan', 'Grown-ups'],
     perform: () => pressButton('Add 10 minutes'),
     expected: {labels: expect.arrayContaining(['10 minutes left'])},
   },
   {
     write: 'a new child',
     injectFailure: createStatementFailure('INSERT ON child'),
-    path: ['Grown-ups', 'Add child'],
+    buttonNames: ['Grown-ups', 'Add child'],
     perform: () => saveName('Ali'),
     expected: {name: 'Add child'},
   },
   {
     write: 'an edited child',
     injectFailure: createStatementFailure('UPDATE ON child'),
-    path: ['Grown-ups', 'Edit Aisha'],
+    buttonNames: ['Grown-ups', 'Edit Aisha'],
     perform: () => saveName('Ali'),
     expected: {name: 'Edit child'},
   },
   {
     write: 'Reset stars',
     injectFailure: createStatementFailure('UPDATE ON child'),
-    path: ['Grown-ups', 'Edit Aisha', 'Reset stars'],
+    buttonNames: ['Grown-ups', 'Edit Aisha', 'Reset stars'],
     perform: () => pressButton('Reset'),
     expected: {labels: expect.arrayContaining(['3 stars'])},
   },
   {
     write: 'Delete child',
     injectFailure: createStatementFailure('DELETE ON round_result'),
-    path: ['Grown-ups', 'Edit Aisha', 'Delete child'],
+    buttonNames: ['Grown-ups', 'Edit Aisha', 'Delete child'],
     perform: () => pressButton('Delete'),
     expected: {name: 'Edit child'},
   },
   {
     write: 'a kept recording',
     injectFailure: createStatementFailure('INSERT ON recording'),
-    path: ['Grown-ups', 'Voice recordings'],
+    buttonNames: ['Grown-ups', 'Voice recordings'],
     async perform() {
       await recordDraft();
       await pressButton('Keep');
@@ -153,14 +150,14 @@ const WRITES = [
   {
     write: 'a deleted recording',
     injectFailure: createStatementFailure('DELETE ON recording'),
-    path: ['Grown-ups', 'Voice recordings', 'Haa, custom', 'Delete'],
+    buttonNames: ['Grown-ups', 'Voice recordings', 'Haa, custom', 'Delete'],
     perform: () => pressButton('Delete'),
     expected: {labels: expect.arrayContaining(['Haa, custom'])},
   },
   {
     write: 'the removal of a missing recording',
     injectFailure: createStatementFailure('DELETE ON recording'),
-    path: ['Grown-ups', 'Voice recordings', 'Haa, custom'],
+    buttonNames: ['Grown-ups', 'Voice recordings', 'Haa, custom'],
     async perform({audio}) {
       audio.files.clear();
       await pressButton('Play');
@@ -170,15 +167,15 @@ const WRITES = [
   {
     write: 'a setting',
     injectFailure: failKeyValueWrites,
-    path: ['Grown-ups', 'Settings'],
+    buttonNames: ['Grown-ups', 'Settings'],
     perform: () => toggleSwitch('Music'),
     expected: {name: 'Settings'},
   },
 ];
 
-/** Presses each button of path, starting on the picker, and solves the gate. */
-async function followPath(path) {
-  for (const name of path) {
+/** Presses each button of buttonNames, starting on the picker, and solves the gate. */
+async function pressButtons(buttonNames) {
+  for (const name of buttonNames) {
     await (name === 'Grown-ups' ? passGate() : pressButton(name));
   }
 }
@@ -186,10 +183,10 @@ async function followPath(path) {
 beforeEach(reduceFrameRate);
 
 test.each(WRITES)(
-  'goes on with a toast and unchanged storage when $write cannot be saved',
-  async ({injectFailure, path, perform, expected}) => {
+  'continues with a toast and unchanged storage when $write cannot be saved',
+  async ({injectFailure, buttonNames, perform, expected}) => {
     const services = await renderFamily();
-    await followPath(path);
+    await pressButtons(buttonNames);
     const expectedStorage = dumpStorage(services);
     injectFailure(services);
 
@@ -206,7 +203,7 @@ describe('Delete all data, when an audio file cannot be deleted', () => {
 
   beforeEach(async () => {
     services = await renderFamily();
-    await followPath(['Grown-ups', 'Settings', 'Delete all data']);
+    await pressButtons(['Grown-ups', 'Settings', 'Delete all data']);
     jest
       .spyOn(services.audio, 'delete')
       .mockRejectedValue(new Error('I/O error'));

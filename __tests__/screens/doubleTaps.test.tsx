@@ -1,8 +1,8 @@
 import {screen} from '@testing-library/react-native';
 import {DOUBLE_TAP_MS} from '../../components/doubleTapFilter';
 import {renderGame} from '../../test/childActions';
-import {doubleTap, pressButton} from '../../test/device';
-import {openGate, passGate} from '../../test/parentActions';
+import {doubleTap} from '../../test/device';
+import {openGate, openSettings} from '../../test/parentActions';
 import {renderApp} from '../../test/renderApp';
 
 test('a double tap on a child opens Home and no game', async () => {
@@ -39,8 +39,7 @@ test('a double tap on a letter leaves its card open', async () => {
 
 test('a double tap on Delete all data deletes nothing', async () => {
   const {database} = await renderApp({children: [{name: 'Aisha'}]});
-  await passGate();
-  await pressButton('Settings');
+  await openSettings();
 
   await doubleTap('Delete all data', 'Delete everything');
 

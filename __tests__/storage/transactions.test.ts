@@ -12,7 +12,7 @@ import {
 } from '../../test/storageFixtures';
 
 describe('saveCompletedRound', () => {
-  test('adds the stars to that child alone', async () => {
+  test('adds the stars to the given child only', async () => {
     const database = await createPopulatedDatabase();
 
     await saveCompletedRound(database, 'aisha', createRound({starsEarned: 2}));

@@ -10,8 +10,9 @@ import {
 } from '../../../domain/games/bubbleStream';
 import {BUBBLE_COUNT} from '../../../domain/games/letterBubbles';
 import {containsPoint, getDistance, insetRect} from '../../../domain/geometry';
+import {BOARDS} from '../../../test/boardSizes';
+import {ROUNDING_TOLERANCE} from '../../../test/layoutChecks';
 
-const ROUNDING_TOLERANCE = 0.001;
 const sideArbitrary = fc.integer({min: 240, max: 1400});
 const frameArbitrary = fc
   .tuple(sideArbitrary, sideArbitrary, fc.nat(10_000))
@@ -51,16 +52,9 @@ test('every bubble lies inside the field', () => {
   );
 });
 
-test.each([
-  [1140, 613, 64],
-  [780, 928, 64],
-  [300, 492, 48],
-  [442, 268, 48],
-])(
-  'bubbles on a %i x %i board are at least %i pt wide',
-  (width, height, minDiameter) => {
-    expect(layoutBubbles({width, height}, 10).diameter).toBeGreaterThanOrEqual(
-      minDiameter,
-    );
+test.each(BOARDS)(
+  'bubbles on a $name are at least $targetSize pt wide',
+  ({size, targetSize}) => {
+    expect(layoutBubbles(size, 10).diameter).toBeGreaterThanOrEqual(targetSize);
   },
 );

@@ -1,14 +1,11 @@
 import fc from 'fast-check';
-import {
-  haveSimilarShape,
-  haveSimilarSound,
-} from '../../../content/confusableLetters';
 import {LETTERS} from '../../../content/letters';
 import {
   BUBBLE_COUNT,
   generateBubblesRound,
   listTargetIndexes,
 } from '../../../domain/games/letterBubbles';
+import {listLookAlikes, listSoundAlikes} from '../../../test/letterChecks';
 
 function checkEveryItem(difficulties, checkItem) {
   fc.assert(
@@ -19,12 +16,6 @@ function checkEveryItem(difficulties, checkItem) {
         checkItem(generateBubblesRound(pool, difficulty)[0]);
       },
     ),
-  );
-}
-
-function listLookAlikes(letters, target) {
-  return letters.filter(
-    letter => letter !== target && haveSimilarShape(letter, target),
   );
 }
 
@@ -47,15 +38,9 @@ test('a third of the bubbles are targets', () => {
 });
 
 test('no two different letters sound alike', () => {
-  checkEveryItem(['easy', 'hard'], ({letters}) => {
-    const soundAlikes = letters.filter(first =>
-      letters.some(
-        second => first !== second && haveSimilarSound(first, second),
-      ),
-    );
-
-    expect(soundAlikes).toEqual([]);
-  });
+  checkEveryItem(['easy', 'hard'], ({letters}) =>
+    expect(listSoundAlikes(letters)).toEqual([]),
+  );
 });
 
 test('easy difficulty shows no look-alike of the target', () => {

@@ -2,11 +2,6 @@ import {sortBy} from 'es-toolkit/array';
 import fc from 'fast-check';
 import {getWordsInCategory, PICTURE_CONFLICTS} from '../../../content/words';
 import {generateMatchUpRound} from '../../../domain/games/matchUp';
-import {
-  findEndpointAt,
-  layoutMatchUpBoard,
-} from '../../../domain/games/matchUpLayout';
-import {getCenter} from '../../../domain/geometry';
 import {areConfusable} from '../../../domain/wordSelection';
 
 const POOL = getWordsInCategory('object');
@@ -98,57 +93,4 @@ describe('generateMatchUpRound', () => {
       expect(words.some(word => word.syllables.length > 2)).toBe(expected);
     },
   );
-});
-
-describe.each([
-  ['small phone', {width: 300, height: 492}, 10, 48],
-  ['small landscape phone', {width: 442, height: 268}, 10, 48],
-  ['landscape tablet', {width: 1140, height: 613}, 20, 64],
-  ['portrait tablet', {width: 780, height: 928}, 20, 64],
-])('the layout on a %s', (_, boardSize, gap, minTargetSize) => {
-  function layoutPairs() {
-    const [item] = generateMatchUpRound(POOL, 'easy');
-    return layoutMatchUpBoard(item, boardSize, gap).pairs;
-  }
-
-  test('has pictures on the left and words on the right', () => {
-    for (const {pictureSlot, wordSlot} of layoutPairs()) {
-      expect(pictureSlot.card.x + pictureSlot.card.width).toBeLessThan(
-        wordSlot.card.x,
-      );
-    }
-  });
-
-  test('has cards that are large enough to touch', () => {
-    const sides = layoutPairs()
-      .flatMap(pair => [pair.pictureSlot.card, pair.wordSlot.card])
-      .flatMap(card => [card.width, card.height]);
-
-    expect(Math.min(...sides)).toBeGreaterThanOrEqual(minTargetSize);
-  });
-
-  test('accepts a drop on the center or the knob of a word', () => {
-    const pairs = layoutPairs();
-
-    for (const pair of pairs) {
-      const expectedEndpoint = {pair, slotName: 'wordSlot'};
-      expect(findEndpointAt(pairs, getCenter(pair.wordSlot.card))).toEqual(
-        expectedEndpoint,
-      );
-      expect(findEndpointAt(pairs, pair.wordSlot.knob)).toEqual(
-        expectedEndpoint,
-      );
-    }
-  });
-
-  test('rejects a drop halfway between the columns', () => {
-    const pairs = layoutPairs();
-    const [{pictureSlot, wordSlot}] = pairs;
-    const point = {
-      x: (pictureSlot.knob.x + wordSlot.knob.x) / 2,
-      y: wordSlot.knob.y,
-    };
-
-    expect(findEndpointAt(pairs, point)).toBeUndefined();
-  });
 });

@@ -6,6 +6,7 @@ import {
   generateTraceRound,
   judgeStroke,
 } from '../../../domain/games/traceLetters';
+import {BOARDS} from '../../../test/boardSizes';
 import {
   simulateNoisyTrace,
   simulateRandomPath,
@@ -69,15 +70,8 @@ describe('judgeStroke', () => {
   });
 });
 
-describe.each([
-  ['small landscape phone', {width: 442, height: 268}, 10],
-  ['phone', {width: 370, height: 672}, 10],
-  ['landscape tablet', {width: 1140, height: 613}, 20],
-  ['portrait tablet', {width: 780, height: 928}, 20],
-])('all 24 letters on a %s', (_, boardSize, gap) => {
-  const layouts = LETTERS.map(letter =>
-    layoutTraceBoard(letter, boardSize, gap),
-  );
+describe.each(BOARDS)('all 24 letters on a $name', ({size, gap}) => {
+  const layouts = LETTERS.map(letter => layoutTraceBoard(letter, size, gap));
 
   function measurePassRate(simulatePath) {
     const verdicts = layouts.flatMap(({strokes, canvas}) =>
@@ -107,6 +101,8 @@ describe.each([
   });
 
   test('the outline is at most 56 pt wide', () => {
-    expect(layouts[0].outlineWidth).toBeLessThanOrEqual(56);
+    const widths = layouts.map(layout => layout.outlineWidth);
+
+    expect(Math.max(...widths)).toBeLessThanOrEqual(56);
   });
 });

@@ -13,11 +13,11 @@ import {GAME_DRIVERS} from '../../../test/gameDrivers';
 test('shows a tile for each of the 12 games', async () => {
   await renderHome();
 
-  const tiles = GAME_IDS.flatMap(gameId =>
-    screen.queryAllByLabelText(PHRASES[gameId].english),
+  const tileCounts = GAME_IDS.map(
+    gameId => screen.queryAllByLabelText(PHRASES[gameId].english).length,
   );
 
-  expect(tiles).toHaveLength(12);
+  expect(tileCounts).toEqual(Array(12).fill(1));
 });
 
 test.each([
@@ -50,7 +50,13 @@ describe('Play', () => {
     expect(audio.getPlayedClipIds().at(-1)).toBe('phrase-play');
   });
 
-  test('has no hand once the child has opened a game', async () => {
+  test('shows the hint to a child who has opened no game', async () => {
+    await renderHome();
+
+    expect(screen.getByTestId('hint-hand')).toBeOnTheScreen();
+  });
+
+  test('shows no hint once the child has opened a game', async () => {
     await renderGame('shapes', {isFirstVisit: true});
 
     await pressButton('Home');
@@ -58,7 +64,7 @@ describe('Play', () => {
     expect(screen.queryByTestId('hint-hand')).toBeNull();
   });
 
-  test('leads a new child to meet letters, trace them and use them', async () => {
+  test('opens the 4 games of a new child in playlist order', async () => {
     const {audio} = await renderHome();
 
     const gameIds = [await playAnnouncedGame(audio, 'Play')];

@@ -1,4 +1,4 @@
-import {act, fireEvent, screen, within} from '@testing-library/react-native';
+import {screen, within} from '@testing-library/react-native';
 import {getAnimatedStyle} from 'react-native-reanimated';
 import {getSyllableClipId} from '../../../content/clips';
 import {
@@ -11,6 +11,7 @@ import {
   PHONE_SIZE,
   pressButton,
   pressElement,
+  pressInOneFrame,
   resizeWindow,
   setAppState,
 } from '../../../test/device';
@@ -34,7 +35,7 @@ function listTiles(syllable) {
   return screen.getAllByLabelText(syllable);
 }
 
-function listLitSyllables() {
+function listHighlightedSyllables() {
   return screen
     .getAllByTestId('syllable-tile')
     .filter(tile => within(tile).queryByTestId('lit-panel'))
@@ -62,11 +63,14 @@ describe('a right tile', () => {
     expect(services.audio.getPlayedClipIds()).toEqual([getSyllableClipId(KU)]);
   });
 
-  test.each([0, 1])('may be equal tile %i', async index => {
-    await pressElement(listTiles(KU)[index]);
+  test.each([0, 1])(
+    'is accepted at index %i of two equal tiles',
+    async index => {
+      await pressElement(listTiles(KU)[index]);
 
-    expect(listTiles(KU)[index]).toBeSelected();
-  });
+      expect(listTiles(KU)[index]).toBeSelected();
+    },
+  );
 
   test('fills one slot when it is tapped twice', async () => {
     await pressElement(listTiles(KU)[0]);
@@ -123,14 +127,12 @@ describe('the finished word', () => {
   test('counts once when every tile is tapped twice in one frame', async () => {
     const tiles = [...listTiles(KU), ...listTiles(LHU)];
 
-    await act(async () =>
-      [...tiles, ...tiles].forEach(tile => fireEvent.press(tile)),
-    );
+    await pressInOneFrame([...tiles, ...tiles]);
 
     expect(services.audio.getPlayedClipIds('feedback')).toEqual(['wow']);
   });
 
-  test('is blended after "wow", tile by tile and then whole', async () => {
+  test('is spoken after "wow", tile by tile and then whole', async () => {
     await pressElement(getNextTile());
     await pressElement(getNextTile());
     services.audio.clearPlayed();
@@ -145,16 +147,21 @@ describe('the finished word', () => {
     ]);
   });
 
-  test('lights each tile in turn and then all of them', async () => {
+  test('highlights each tile in order and then all of them', async () => {
     await driver.answerCorrectly();
-    const litSyllables = [];
+    const highlightedSyllables = [];
 
     for (let clipIndex = 0; clipIndex < 4; clipIndex += 1) {
       await advanceTime(CLIP_DURATION_MS);
-      litSyllables.push(listLitSyllables().sort());
+      highlightedSyllables.push(listHighlightedSyllables().sort());
     }
 
-    expect(litSyllables).toEqual([[KU], [KU], [LHU], [KU, KU, LHU].sort()]);
+    expect(highlightedSyllables).toEqual([
+      [KU],
+      [KU],
+      [LHU],
+      [KU, KU, LHU].sort(),
+    ]);
   });
 
   test('is not interrupted by a tap on a tile', async () => {
@@ -179,7 +186,7 @@ describe('the finished word', () => {
     expect(translateX).toBeLessThan(0);
   });
 
-  test('gives way to the next word after the background interrupts it', async () => {
+  test('advances to the next word after the background interrupts it', async () => {
     await driver.answerCorrectly();
 
     await setAppState('background');

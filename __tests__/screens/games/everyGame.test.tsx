@@ -60,7 +60,7 @@ describe.each(GAME_IDS)('%s', gameId => {
     expect(audio.getPlayedClipIds()).toEqual([]);
   });
 
-  test('shows the hand on the first visit', async () => {
+  test('shows the hint on the first visit', async () => {
     await renderGame(gameId, {isFirstVisit: true});
 
     expect(screen.queryAllByTestId('hint-hand')).not.toHaveLength(0);

@@ -60,7 +60,7 @@ describe('round', () => {
     expect(getCompletedCount()).toBe(1);
   });
 
-  test('holds the reward while the fifth card is open', async () => {
+  test('delays the reward while the fifth card is open', async () => {
     await openFourMoreLetters();
 
     await advanceTime(ITEM_TRANSITION_MS);

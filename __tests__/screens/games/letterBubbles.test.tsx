@@ -1,33 +1,23 @@
 import {screen} from '@testing-library/react-native';
-import {getAnimatedStyle} from 'react-native-reanimated';
 import {getCompletedCount, renderGame} from '../../../test/childActions';
 import {advanceTime, setAppState} from '../../../test/device';
 import {CLIP_DURATION_MS} from '../../../test/fakeAudio';
 import {
+  getLowestBubbleY,
   getTargetName,
   letterBubblesDriver as driver,
   listBubbles,
+  listBubbleStyles,
   touchBubbles,
 } from '../../../test/gameDrivers/letterBubbles';
+import {listAnswerCounts} from '../../../test/storageFixtures';
 
 let services;
-
-function listBubbleStyles() {
-  return screen.getAllByTestId('bubble').map(getAnimatedStyle);
-}
-
-function getLowestBubbleY() {
-  return listBubbleStyles()[8].transform[1].translateY;
-}
 
 async function popTargets(count) {
   for (let index = 0; index < count; index += 1) {
     await driver.answerCorrectly();
   }
-}
-
-function listResults() {
-  return services.database.query('SELECT correct, wrong FROM round_result');
 }
 
 function listAnswerHistory() {
@@ -153,10 +143,12 @@ describe('another letter', () => {
 
     await popTargets(8);
 
-    expect(listResults()).toEqual([{correct: 8, wrong: 0}]);
+    expect(listAnswerCounts(services.database)).toEqual([
+      {correct: 8, wrong: 0},
+    ]);
   });
 
-  test('keeps the targets popped after it from counting towards mastery', async () => {
+  test('excludes later targets from the answer history', async () => {
     await driver.answerWrongly();
 
     await popTargets(8);

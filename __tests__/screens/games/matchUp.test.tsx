@@ -10,6 +10,7 @@ import {
   parsePathData,
 } from '../../../test/gameDrivers/dragSolvers';
 import {matchUpDriver as driver} from '../../../test/gameDrivers/matchUp';
+import {listAnswerCounts} from '../../../test/storageFixtures';
 import {dragAlong, readLivePathData, startDrag} from '../../../test/touch';
 
 function listCorrectPaths() {
@@ -118,9 +119,7 @@ test('counts the same wrong line once', async () => {
 
   await playToReward({answerCorrectly: () => dragAlong(...listCorrectPaths())});
 
-  expect(database.query('SELECT correct, wrong FROM round_result')).toEqual([
-    {correct: 20, wrong: 1},
-  ]);
+  expect(listAnswerCounts(database)).toEqual([{correct: 20, wrong: 1}]);
 });
 
 test('keeps its lines when the device rotates', async () => {

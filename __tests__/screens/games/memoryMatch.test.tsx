@@ -1,4 +1,4 @@
-import {act, fireEvent, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 import {
   getCompletedCount,
   playToReward,
@@ -7,6 +7,7 @@ import {
 import {
   advanceTime,
   PHONE_SIZE,
+  pressInOneFrame,
   resizeWindow,
   setAppState,
 } from '../../../test/device';
@@ -18,6 +19,7 @@ import {
   memoryMatchDriver as driver,
   MISMATCH_DELAY_MS,
 } from '../../../test/gameDrivers/memoryMatch';
+import {listAnswerCounts} from '../../../test/storageFixtures';
 
 let services;
 let firstId;
@@ -25,14 +27,6 @@ let secondId;
 
 function flipMismatch() {
   return flipCards(`picture-${firstId}`, `text-${secondId}`);
-}
-
-function pressInOneFrame(cards) {
-  return act(async () => cards.forEach(card => fireEvent.press(card)));
-}
-
-function listResults() {
-  return services.database.query('SELECT correct, wrong FROM round_result');
 }
 
 beforeEach(async () => {
@@ -109,7 +103,9 @@ describe('a mismatch', () => {
 
     await playToReward(driver);
 
-    expect(listResults()).toEqual([{correct: 3, wrong: 0}]);
+    expect(listAnswerCounts(services.database)).toEqual([
+      {correct: 3, wrong: 0},
+    ]);
   });
 
   test("is wrong once the first card's partner has been seen", async () => {
@@ -117,10 +113,12 @@ describe('a mismatch', () => {
 
     await playToReward(driver);
 
-    expect(listResults()).toEqual([{correct: 3, wrong: 1}]);
+    expect(listAnswerCounts(services.database)).toEqual([
+      {correct: 3, wrong: 1},
+    ]);
   });
 
-  test('brings the hand when it is the second wrong one', async () => {
+  test('shows the hint when it is the second wrong one', async () => {
     await driver.answerWrongly();
     await driver.answerWrongly();
 
@@ -152,6 +150,8 @@ describe('touches within one frame', () => {
 
     await playToReward(driver);
 
-    expect(listResults()).toEqual([{correct: 3, wrong: 0}]);
+    expect(listAnswerCounts(services.database)).toEqual([
+      {correct: 3, wrong: 0},
+    ]);
   });
 });

@@ -1,4 +1,4 @@
-import {act, fireEvent, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 import {WRITE_FAILED_MESSAGE} from '../../../contexts/useStorageWrite';
 import {
   getCompletedCount,
@@ -11,6 +11,7 @@ import {
   advanceTime,
   pressAndroidBack,
   pressButton,
+  pressInOneFrame,
   setAppState,
 } from '../../../test/device';
 import {
@@ -43,12 +44,12 @@ describe('input lock', () => {
   test('ignores a wrong choice tapped in the same frame as the right one', async () => {
     const choices = [driver.getRightChoice(), ...driver.getWrongChoices()];
 
-    await act(async () => choices.forEach(choice => fireEvent.press(choice)));
+    await pressInOneFrame(choices);
 
     expect(services.audio.getPlayedClipIds('feedback')).toEqual(['wow']);
   });
 
-  test('ignores the reward buttons while the stars land', async () => {
+  test('ignores the reward buttons during the star animation', async () => {
     await answerItems(4);
     await driver.answerCorrectly();
     await advanceTime(CELEBRATION_MS + 600);
@@ -69,7 +70,7 @@ describe('input lock', () => {
     {delayMs: 299, expectedCount: 1},
     {delayMs: 300, expectedCount: 2},
   ])(
-    'has $expectedCount items done after a tap $delayMs ms into the second',
+    'has $expectedCount items completed after a tap $delayMs ms into the second',
     async ({delayMs, expectedCount}) => {
       await driver.answerCorrectly();
       await advanceTime(CELEBRATION_MS + delayMs);
@@ -126,6 +127,7 @@ describe('saving', () => {
 
     await playToReward(driver);
 
+    expect(queryReward()).toBeOnTheScreen();
     expect(screen.getByText(WRITE_FAILED_MESSAGE)).toBeOnTheScreen();
   });
 
@@ -141,7 +143,7 @@ describe('saving', () => {
 });
 
 describe('background', () => {
-  test('holds the next item until the app returns', async () => {
+  test('delays the next item until the app returns', async () => {
     const word = getPromptWord();
     await driver.answerCorrectly();
 

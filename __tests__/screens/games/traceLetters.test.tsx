@@ -14,6 +14,7 @@ import {
 } from '../../../test/device';
 import {parsePathData} from '../../../test/gameDrivers/dragSolvers';
 import {traceLettersDriver as driver} from '../../../test/gameDrivers/traceLetters';
+import {listAnswerCounts} from '../../../test/storageFixtures';
 import {dragAlong, readLivePathData, startDrag} from '../../../test/touch';
 
 const RAA_INDEX = 3;
@@ -138,9 +139,7 @@ test('counts each failed stroke as one wrong answer', async () => {
 
   await playToReward(driver);
 
-  expect(database.query('SELECT correct, wrong FROM round_result')).toEqual([
-    {correct: 5, wrong: 2},
-  ]);
+  expect(listAnswerCounts(database)).toEqual([{correct: 5, wrong: 2}]);
 });
 
 test('speaks the picture word when its card is pressed', async () => {

@@ -7,6 +7,7 @@ import {
   pressButton,
   resizeWindow,
 } from '../../../test/device';
+import {listAnswerCounts} from '../../../test/storageFixtures';
 import {dragAlong, readTargets} from '../../../test/touch';
 import {
   CAT,
@@ -94,9 +95,7 @@ test.each([
 
   await dragRuns(...runs);
 
-  expect(database.query('SELECT correct, wrong FROM round_result')).toEqual([
-    {correct: 3, wrong},
-  ]);
+  expect(listAnswerCounts(database)).toEqual([{correct: 3, wrong}]);
 });
 
 test('keeps a wrong run out of the answer history', async () => {

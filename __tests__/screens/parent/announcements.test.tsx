@@ -39,6 +39,6 @@ test('announces the error of an empty name', async () => {
   await pressButton('Save');
 
   expect(announceForAccessibility).toHaveBeenLastCalledWith(
-    expect.stringContaining('name'),
+    'Enter a name or nickname.',
   );
 });

@@ -1,11 +1,9 @@
 import {screen, within} from '@testing-library/react-native';
-import {getLocalDate} from '../../../domain/dates';
 import {saveRecording} from '../../../storage/recordingRepository';
-import {saveUsage} from '../../../storage/usageRepository';
 import {pressButton} from '../../../test/device';
 import {passGate} from '../../../test/parentActions';
 import {renderApp} from '../../../test/renderApp';
-import {RECORDING} from '../../../test/storageFixtures';
+import {RECORDING, saveUsageToday} from '../../../test/storageFixtures';
 
 describe('with two children who have played', () => {
   beforeEach(async () => {
@@ -15,19 +13,8 @@ describe('with two children who have played', () => {
         {name: 'Zaan', stars: 5},
       ],
       async prepare({database}) {
-        const date = getLocalDate();
-        await saveUsage(database, {
-          childId: 'child-1',
-          date,
-          usedSec: 750,
-          bonusMin: 10,
-        });
-        await saveUsage(database, {
-          childId: 'child-2',
-          date,
-          usedSec: 60,
-          bonusMin: 0,
-        });
+        await saveUsageToday(database, {usedSec: 750, bonusMin: 10});
+        await saveUsageToday(database, {childId: 'child-2', usedSec: 60});
         await saveRecording(database, RECORDING);
         await saveRecording(database, {...RECORDING, contentId: 'word-fish'});
       },
@@ -60,7 +47,7 @@ describe('with two children who have played', () => {
     'Children: 2',
     'Played today: 13 min',
     'Letters in your voice: 1 of 24',
-  ])('shows the figure "%s"', label => {
+  ])('shows the statistic "%s"', label => {
     expect(screen.getByLabelText(label)).toBeOnTheScreen();
   });
 });

@@ -1,7 +1,7 @@
 import {screen} from '@testing-library/react-native';
 import {pressButton} from '../../../test/device';
 import {createFakeServices} from '../../../test/fakeServices';
-import {passGate, toggleSwitch} from '../../../test/parentActions';
+import {openSettings, toggleSwitch} from '../../../test/parentActions';
 import {renderApp, restartApp} from '../../../test/renderApp';
 import {
   createPopulatedDatabase,
@@ -10,11 +10,6 @@ import {
 } from '../../../test/storageFixtures';
 
 let services;
-
-async function openSettings() {
-  await passGate();
-  await pressButton('Settings');
-}
 
 beforeEach(async () => {
   services = {

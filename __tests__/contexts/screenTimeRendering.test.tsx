@@ -1,10 +1,10 @@
 import {renderAsync} from '@testing-library/react-native';
 import {Profiler} from 'react';
-import {App} from '../../../App';
-import {advanceTime, pressButton} from '../../../test/device';
-import {createFakeServices} from '../../../test/fakeServices';
-import {passGate, selectRadio, typeName} from '../../../test/parentActions';
-import {advanceSeconds} from '../../../test/screenTime';
+import {App} from '../../App';
+import {advanceTime, pressButton} from '../../test/device';
+import {createFakeServices} from '../../test/fakeServices';
+import {passGate, selectRadio, typeName} from '../../test/parentActions';
+import {advanceSeconds} from '../../test/screenTime';
 
 test('ticks and saves within one minute commit no render', async () => {
   const onRender = jest.fn();

@@ -1,10 +1,10 @@
 import {screen} from '@testing-library/react-native';
-import {GAME_CATALOG} from '../../screens/games/gameCatalog';
-import {renderGame} from '../../test/childActions';
-import {pressButton} from '../../test/device';
-import {renderApp} from '../../test/renderApp';
+import {GAME_CATALOG} from '../../../screens/games/gameCatalog';
+import {renderGame} from '../../../test/childActions';
+import {pressButton} from '../../../test/device';
+import {renderApp} from '../../../test/renderApp';
 
-describe('a database that will not open', () => {
+describe('a database that fails to open', () => {
   let services;
 
   beforeEach(async () => {
@@ -43,11 +43,11 @@ describe('a render error', () => {
     await renderGame('shapes');
   });
 
-  test('shows a friendly screen', () => {
+  test('shows the error screen', () => {
     expect(screen.getByText('Oops, a big wave!')).toBeOnTheScreen();
   });
 
-  test('leads back to the picker through Home', async () => {
+  test('returns to the picker through Home', async () => {
     await pressButton('Home');
 
     expect(screen.getByText('Who is playing?')).toBeOnTheScreen();

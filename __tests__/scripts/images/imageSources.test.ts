@@ -1,4 +1,4 @@
-import {getWordSvg} from '../../scripts/images/imageSources';
+import {getWordSvg} from '../../../scripts/images/imageSources';
 
 test.each([
   ['an unknown Noto icon', 'noto:no-such-icon', 'received "no-such-icon"'],

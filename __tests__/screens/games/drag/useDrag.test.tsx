@@ -1,7 +1,7 @@
 import {renderAsync} from '@testing-library/react-native';
 import {Profiler} from 'react';
-import {DragSurface} from '../../../screens/games/drag/DragSurface';
-import {useDrag} from '../../../screens/games/drag/useDrag';
+import {DragSurface} from '../../../../screens/games/drag/DragSurface';
+import {useDrag} from '../../../../screens/games/drag/useDrag';
 import {
   cancelTouch,
   dragAlong,
@@ -9,7 +9,7 @@ import {
   moveTouch,
   PALM_ID,
   startDrag,
-} from '../../../test/touch';
+} from '../../../../test/touch';
 
 const FINGER_PATH = [
   {x: 10, y: 10},
@@ -62,7 +62,7 @@ test('renders nothing during a drag', async () => {
   expect(onRender).not.toHaveBeenCalled();
 });
 
-test('ignores a touch that lands while the board is locked', async () => {
+test('ignores a touch that starts while the board is locked', async () => {
   const {endedPaths} = await renderBoard({isLocked: true});
 
   await dragAlong(FINGER_PATH);
@@ -83,7 +83,7 @@ test('reports the next drag but not a cancelled one', async () => {
 test.each([
   ['slides away from any start point', PALM_PATH_ELSEWHERE],
   ['rests on a start point', PALM_PATH_ON_START_POINT.slice(0, 1)],
-])('a finger takes over from a palm that %s', async (_, palmPath) => {
+])('a finger replaces a palm that %s', async (_, palmPath) => {
   const {endedPaths} = await renderBoard();
   await startDrag(palmPath, PALM_ID);
 
