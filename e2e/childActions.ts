@@ -24,6 +24,12 @@ export async function openGame(page, gameId) {
   await page.getByTestId('board').waitFor();
 }
 
+export async function getCompletedCount(page) {
+  return Number(
+    await page.getByRole('progressbar').getAttribute('aria-valuenow'),
+  );
+}
+
 export function getReward(page) {
   return page.getByRole('dialog', {name: 'Reward'});
 }

@@ -1,7 +1,7 @@
 import {expect, test} from '@playwright/test';
+import {TABLETS} from '../test/screenSizes';
 import {getButton, tapButtons, openGame} from './childActions';
 import {addChild, passGate} from './parentActions';
-import {TABLETS} from './tours/devices';
 
 /** Runs in the page. Logs each audio element that plays to its end. */
 function installPlaybackLog() {

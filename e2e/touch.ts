@@ -21,12 +21,12 @@ export function pressTouch(page, point, id = FINGER_ID) {
   return dispatchTouch(page, 'touchStart', point, id);
 }
 
-export function liftTouch(page, point, id = FINGER_ID) {
+function liftTouch(page, point, id = FINGER_ID) {
   return dispatchTouch(page, 'touchEnd', point, id);
 }
 
 /** Moves a touch that is down at the first point of path. */
-export async function moveTouch(page, path, id = FINGER_ID) {
+async function moveTouch(page, path, id = FINGER_ID) {
   const points = resamplePath(path, Math.max(path.length, MIN_POINT_COUNT));
   for (const point of points.slice(1)) {
     await dispatchTouch(page, 'touchMove', point, id);

@@ -1,13 +1,11 @@
 import {LETTERS} from '../../content/letters';
-import {getButton, tapButtons} from '../childActions';
+import {getButton, getCompletedCount, tapButtons} from '../childActions';
 
 /** This game has no wrong answer. */
 export const learnLettersDriver = {
   async answerCorrectly(page) {
-    const openedCount = await page
-      .getByRole('progressbar')
-      .getAttribute('aria-valuenow');
-    await getButton(page, LETTERS[Number(openedCount)].nameLatin).tap();
+    const openedCount = await getCompletedCount(page);
+    await getButton(page, LETTERS[openedCount].nameLatin).tap();
     await tapButtons(page, 'Close');
   },
 };

@@ -1,4 +1,4 @@
-/** A bubble never rests, so this taps its current position instead of a locator. */
+/** A bubble always moves, so this taps its current position instead of a locator. */
 async function tapBubble(page, isTarget) {
   const cardLabel = await page
     .getByTestId('target-letter')

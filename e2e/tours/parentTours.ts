@@ -1,13 +1,13 @@
+import {DEVICES} from '../../test/screenSizes';
 import {getButton, tapButtons} from '../childActions';
 import {openGate, passGate} from '../parentActions';
-import {PHONES, TABLETS} from './devices';
 import {pauseClock} from './runTour';
 
 /** Approximate heights of the iOS keyboard, by screen width. */
 const KEYBOARD_HEIGHTS = {320: 216, 390: 291, 820: 337, 844: 171, 1180: 422};
 
 /** The browser has no keyboard. The shortened landscape tablet gets the phone layout. */
-const DEVICES_SHORTENED_BY_KEYBOARD = [...PHONES, ...TABLETS].map(
+const DEVICES_SHORTENED_BY_KEYBOARD = DEVICES.map(
   ({width, height, insets}) => ({
     width,
     height: height - KEYBOARD_HEIGHTS[width],

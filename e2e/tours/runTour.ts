@@ -1,5 +1,5 @@
 import {readFileSync} from 'node:fs';
-import {PHONES, TABLETS} from './devices';
+import {DEVICES} from '../../test/screenSizes';
 
 const DEFAULT_DELAY_MS = 900;
 /** The safe-area provider reads new insets at the end of a 50 ms CSS transition. */
@@ -17,8 +17,7 @@ export async function runTour(page, tour, inspectState) {
   await page.clock.install({time: new Date(2027, 0, 9, 16)});
 
   await tour(page, async (stateName, options = {}) => {
-    const {delayMs = DEFAULT_DELAY_MS, devices = [...PHONES, ...TABLETS]} =
-      options;
+    const {delayMs = DEFAULT_DELAY_MS, devices = DEVICES} = options;
     await pauseClock(page);
     await page.clock.runFor(delayMs);
     for (const {width, height, insets} of devices) {

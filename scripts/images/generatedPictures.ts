@@ -31,14 +31,14 @@ function drawDot(x: number, y: number, radius: number): string {
 
 function drawDots(rows: readonly number[]): string {
   const pitch = 96 / Math.max(2, ...rows);
-  const getCentre = (index: number, count: number): number =>
+  const getCenter = (index: number, count: number): number =>
     50 + (index - (count - 1) / 2) * pitch;
   return rows
     .flatMap((dotCount, rowIndex) =>
       range(dotCount).map(dotIndex =>
         drawDot(
-          getCentre(dotIndex, dotCount),
-          getCentre(rowIndex, rows.length),
+          getCenter(dotIndex, dotCount),
+          getCenter(rowIndex, rows.length),
           pitch * 0.43,
         ),
       ),
@@ -55,7 +55,7 @@ function drawPaintBlob(colour: string): string {
   </g>`;
 }
 
-// All shapes share one tone, so that colour is no clue to the shape.
+// All shapes share one tone, so that colour does not identify the shape.
 function drawShape(path: string): string {
   return `<path d="${path}" fill="${TONES.teal.base}" stroke="${TONES.teal.edge}" stroke-width="4" stroke-linejoin="round"/>`;
 }

@@ -20,11 +20,11 @@ function drawLogo(size: number): string {
 
 /** Writes the app icons and the launch image that app.json names. */
 export async function writeBranding(): Promise<void> {
-  const lagoon = readDrawing('icon-background');
+  const background = readDrawing('icon-background');
   const adaptiveLogo = drawLogo(ADAPTIVE_LOGO_SIZE);
   const opaqueImages = {
-    icon: lagoon + drawLogo(ICON_LOGO_SIZE),
-    'adaptive-background': lagoon,
+    icon: background + drawLogo(ICON_LOGO_SIZE),
+    'adaptive-background': background,
   };
   const transparentImages = {
     'adaptive-foreground': adaptiveLogo,

@@ -48,7 +48,7 @@ function extendFinalVowel(segment: Segment): Segment {
   return {...segment, durationMs: segment.durationMs * factor};
 }
 
-/** Returns phones that sustain or colour the end of a word and are then cut off. */
+/** Returns phones that sustain or coarticulate the last phone and are then trimmed. */
 function getCarrierSegments({phone, ending}: Segment): Segment[] {
   if (ending === 'velar-nasal') {
     return [
