@@ -64,6 +64,10 @@ module.exports = {
       ['content/**'],
       [...OUTSIDE_APP, ...USER_INTERFACE, ...PERSISTENCE, '**/domain/**'],
     ),
-    restrictImports(['index.js', 'services/**'], TOOLING),
+    restrictImports(
+      ['services/**'],
+      [...OUTSIDE_APP, ...USER_INTERFACE, '**/storage/**'],
+    ),
+    restrictImports(['index.js', 'services/native/**'], TOOLING),
   ],
 };

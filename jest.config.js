@@ -2,7 +2,7 @@ const expoPreset = require('jest-expo/jest-preset');
 
 // These directories test code that imports no React Native module.
 const PLATFORM_INDEPENDENT_TESTS =
-  '/__tests__/(content|domain|scripts|storage)/';
+  '/__tests__/(content|dev|domain|scripts|storage)/';
 
 function createPhoneProject(platform) {
   return {

@@ -2,9 +2,9 @@ import {IMAGES} from '../../assets/images';
 import {createBandPath} from '../../components/scenery/paths';
 import {SCENES} from '../../components/scenery/scenes';
 import {
-  layOutGroundSprites,
-  layOutHorizonSprites,
-  layOutSkyImages,
+  layoutGroundSprites,
+  layoutHorizonSprites,
+  layoutSkyImages,
 } from '../../components/scenery/spriteLayout';
 
 const scenes = Object.values(SCENES);
@@ -22,7 +22,7 @@ describe.each([
     const layouts = scenes
       .filter(scene => scene.groundClusters.length > 0)
       .map(scene =>
-        layOutGroundSprites(scene.groundClusters, screen, groundHeight),
+        layoutGroundSprites(scene.groundClusters, screen, groundHeight),
       );
 
     test('every scene with clusters shows a sprite', () => {
@@ -57,7 +57,7 @@ describe.each([
 
 test('a ground strip under 48 pt has no sprites', () => {
   expect(
-    layOutGroundSprites(
+    layoutGroundSprites(
       SCENES.reef.groundClusters,
       {width: 844, height: 390},
       47,
@@ -69,12 +69,12 @@ test('a narrow strip omits the cluster that does not fit', () => {
   const {groundClusters} = SCENES.reef;
 
   expect(
-    layOutGroundSprites(groundClusters, {width: 390, height: 844}, 100),
+    layoutGroundSprites(groundClusters, {width: 390, height: 844}, 100),
   ).toHaveLength(groundClusters[0].sprites.length);
 });
 
 test('the horizon crosses the base of the horizon sprite', () => {
-  const [island] = layOutHorizonSprites(
+  const [island] = layoutHorizonSprites(
     SCENES.night,
     {width: 1000, height: 800},
     300,
@@ -85,7 +85,7 @@ test('the horizon crosses the base of the horizon sprite', () => {
 
 test('the top bar of a phone has no sky pictures', () => {
   expect(
-    layOutSkyImages(SCENES.lagoon, {
+    layoutSkyImages(SCENES.lagoon, {
       x: 0,
       y: 10,
       width: 390,
@@ -96,7 +96,7 @@ test('the top bar of a phone has no sky pictures', () => {
 
 test('the top bar of a tablet has a sky picture in each gap', () => {
   expect(
-    layOutSkyImages(
+    layoutSkyImages(
       SCENES.lagoon,
       {x: 0, y: 20, width: 1180, height: 68},
       true,
@@ -106,7 +106,7 @@ test('the top bar of a tablet has a sky picture in each gap', () => {
 
 test('the night scene keeps its moon on a phone', () => {
   expect(
-    layOutSkyImages(SCENES.night, {x: 0, y: 10, width: 390, height: 48}, false),
+    layoutSkyImages(SCENES.night, {x: 0, y: 10, width: 390, height: 48}, false),
   ).toHaveLength(1);
 });
 

@@ -6,9 +6,9 @@ import {Picture} from '../Picture';
 import {Backdrop} from './Backdrop';
 import {SCENES} from './scenes';
 import {
-  layOutGroundSprites,
-  layOutHorizonSprites,
-  layOutSkyImages,
+  layoutGroundSprites,
+  layoutHorizonSprites,
+  layoutSkyImages,
 } from './spriteLayout';
 import type {SceneDefinition} from './types';
 
@@ -31,9 +31,9 @@ function SceneView({sceneId, groundHeight}: SceneProps): ReactElement {
     height: screen.targetSize,
   };
   const images = [
-    ...layOutSkyImages(scene, topBar, screen.isTablet),
-    ...layOutHorizonSprites(scene, screen, groundHeight),
-    ...layOutGroundSprites(scene.groundClusters, screen, groundHeight),
+    ...layoutSkyImages(scene, topBar, screen.isTablet),
+    ...layoutHorizonSprites(scene, screen, groundHeight),
+    ...layoutGroundSprites(scene.groundClusters, screen, groundHeight),
   ];
 
   return (

@@ -36,7 +36,7 @@ function getClusterWidth({sprites}: Cluster, stripHeight: number): number {
  * Positions the clusters that fit in the ground strip, right of the mascot. A
  * cluster that is wider than the strip continues past the right screen edge.
  */
-export function layOutGroundSprites(
+export function layoutGroundSprites(
   clusters: readonly Cluster[],
   screen: Size,
   groundHeight: number,
@@ -72,7 +72,7 @@ export function layOutGroundSprites(
   return images;
 }
 
-export function layOutHorizonSprites(
+export function layoutHorizonSprites(
   {horizonSprite}: SceneDefinition,
   screen: Size,
   groundHeight: number,
@@ -88,7 +88,7 @@ export function layOutHorizonSprites(
   ];
 }
 
-export function layOutSkyImages(
+export function layoutSkyImages(
   {skyImageIds = [], hasOpenSky}: SceneDefinition,
   topBar: Rect,
   isTablet: boolean,

@@ -1,4 +1,4 @@
-import {useFocusEffect} from '@react-navigation/native';
+import {useIsFocused} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {CardButton} from '../../components/CardButton';
@@ -13,7 +13,7 @@ import {StarCount} from '../../components/StarCount';
 import {SMALL_EDGE_HEIGHT} from '../../config/theme';
 import {useChildren} from '../../contexts/ChildrenContext';
 import {useProgress} from '../../contexts/ProgressContext';
-import {useSound} from '../../contexts/SoundContext';
+import {useMusic} from '../../contexts/SoundContext';
 import {splitRows} from '../../domain/boardLayout';
 import {createPlaylist} from '../../domain/playlist';
 import type {GameId} from '../../domain/types';
@@ -23,15 +23,18 @@ import {GameGrid} from './home/GameGrid';
 import {MinutesLeft} from './home/MinutesLeft';
 import {PlayButton} from './home/PlayButton';
 
+/** A component of its own, so that a change of focus does not render Home. */
+function HomeMusic(): null {
+  useMusic(useIsFocused());
+  return null;
+}
+
 export function HomeScreen({
   navigation,
 }: ScreenProps<'Home'>): ReactElement | null {
   const {activeChild} = useChildren();
   const {getProgress} = useProgress();
-  const {requestMusic} = useSound();
   const metrics = useScreenMetrics();
-  // useIsFocused would render Home again while a game mounts.
-  useFocusEffect(requestMusic);
 
   const openGames = useStableCallback(
     (gameId: GameId, nextGameIds?: GameId[]) => {
@@ -55,6 +58,7 @@ export function HomeScreen({
 
   return (
     <View style={styles.screen}>
+      <HomeMusic />
       <Scene sceneId="lagoon" groundHeight={0} />
       <ChildHeader
         child={activeChild}

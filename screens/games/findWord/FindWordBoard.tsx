@@ -40,6 +40,7 @@ export function FindWordBoard(
       {...props}
       renderPrompt={renderPrompt}
       renderChoice={renderBoat}
+      solvedEffect="splash"
     />
   );
 }
