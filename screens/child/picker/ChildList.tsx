@@ -8,7 +8,7 @@ import type {Child} from '../../../domain/types';
 import {ChildTile} from './ChildTile';
 
 const TILE_ASPECT_RATIO = 0.76;
-const MIN_TILE_WIDTH = 116;
+const MIN_TILE_WIDTH = 108;
 const MAX_TILE_HEIGHT = 400;
 
 interface ChildListProps {
