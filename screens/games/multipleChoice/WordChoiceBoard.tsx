@@ -1,5 +1,6 @@
 import type {ReactElement, ReactNode} from 'react';
 import {useScreenMetrics} from '../../../components/hooks/useScreenMetrics';
+import type {EffectClipId} from '../../../content/clips';
 import type {Word} from '../../../content/words';
 import {splitLongerSide} from '../../../domain/boardLayout';
 import type {ChoiceItem} from '../../../domain/games/multipleChoice';
@@ -12,6 +13,7 @@ import type {ChoiceFaceProps} from './ChoiceTarget';
 interface WordChoiceBoardProps extends BoardProps<ChoiceItem<Word>> {
   renderPrompt: (rect: Rect, isSolved: boolean) => ReactNode;
   renderChoice: (props: ChoiceFaceProps<Word>) => ReactNode;
+  solvedEffect?: EffectClipId;
 }
 
 /** A prompt beside a column of written words, each with a button that speaks it. */
