@@ -19,6 +19,8 @@ function createPhoneProject(platform) {
 
 module.exports = {
   testTimeout: 120_000,
+  // Each whole-App test file leaves its modules in the worker's heap.
+  workerIdleMemoryLimit: '1GB',
   projects: [
     {
       displayName: 'node',
