@@ -60,9 +60,6 @@ export function addOpenedGame(
   progress: ChildProgress,
   gameId: GameId,
 ): ChildProgress {
-  if (hasOpenedGame(progress, gameId)) {
-    return progress;
-  }
   const game = getGameProgress(progress, gameId);
   return {...progress, games: new Map(progress.games).set(gameId, game)};
 }
